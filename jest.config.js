@@ -1,0 +1,35 @@
+const untranspiled = [
+  '@?react-native',
+  '@react-navigation',
+  '@?expo',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+const transformIgnorePatterns = [`node_modules/(?!(${untranspiled.join('|')}))`];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      // Apart from the screens, because jest-expo breaks fetch.
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,server,scripts,dev,test}/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    ...['android', 'ios'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+      // The package's compiled copy has no worklet marks, which Reanimated reports as errors.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+      setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+      transformIgnorePatterns,
+    })),
+  ],
+};

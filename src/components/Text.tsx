@@ -1,0 +1,27 @@
+import { createContext, useContext, type ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import mapValues from 'lodash/mapValues';
+import { colors, maxFontScale, typeScale, type ColorName } from './theme';
+
+/** How far the system's text size may enlarge the text inside. */
+export const FontScaleLimit = createContext<number>(maxFontScale.content);
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
+  const ink = inks[color ?? (variant === 'caption' ? 'muted' : 'text')];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={useContext(FontScaleLimit)}
+      style={[styles.text, variants[variant], ink, style]}
+      {...props}
+    />
+  );
+}
+
+const variants = StyleSheet.create(typeScale);
+const inks = StyleSheet.create(mapValues(colors, (color) => ({ color })));
+const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'], flexShrink: 1 } });

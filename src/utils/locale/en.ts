@@ -1,0 +1,3 @@
+export const en = {
+  role: { tagline: 'From walls to blocks, pallets and a quote.' },
+};

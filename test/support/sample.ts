@@ -1,0 +1,8 @@
+import { parseCatalog } from '../../src/db/manufacturer/catalog';
+import catalogFile from '../../src/db/manufacturer/catalog.json';
+import { parseConfig } from '../../src/db/manufacturer/config';
+import configFile from '../../src/db/manufacturer/config.json';
+
+export const products = parseCatalog(catalogFile);
+export const config = parseConfig(configFile);
+export const product = (id) => products.find((candidate) => candidate.id === id);
