@@ -1,0 +1,2 @@
+export const ROLES = ['customer', 'warehouse'] as const;
+export type Role = (typeof ROLES)[number];

@@ -1,0 +1,68 @@
+import isEqual from 'lodash/isEqual';
+import type { Line } from '../calculation/line';
+import type { TermsById } from '../calculation/workedLine';
+import type { Decimal } from '../numbers/decimal';
+import { settleEntry } from '../numbers/entry';
+import { unitPriceOf } from '../pricing/charge';
+import type { OrderContent } from './order';
+
+/** The catalog, the price list and the picked VAT rate as they are now. */
+export interface Today {
+  terms: TermsById;
+  vatRate: Decimal | null;
+}
+
+function lineAsSaved(line: Line, today: Today): Line {
+  return {
+    ...line,
+    quantity: settleEntry(line.quantity),
+    touched: true,
+    formerPieces: null,
+    savedTerms: line.savedTerms ?? today.terms.get(line.productId) ?? null,
+  };
+}
+
+/** Fixes today's terms on whatever has none of its own yet. */
+export function asSaved(draft: OrderContent, today: Today): OrderContent {
+  return {
+    lines: draft.lines.map((line) => lineAsSaved(line, today)),
+    vatRate: draft.vatRate ?? today.vatRate,
+  };
+}
+
+export function differsFrom(order: OrderContent, draft: OrderContent, today: Today): boolean {
+  return (
+    draft.lines.length !== order.lines.length ||
+    (draft.vatRate !== null && draft.vatRate !== order.vatRate) ||
+    draft.lines.some((line, index) => {
+      const saved = order.lines[index];
+      return line !== saved && !isEqual(lineAsSaved(line, today), saved);
+    })
+  );
+}
+
+/** A line that today's list cannot price keeps the price it was saved with. */
+function repriceLine(line: Line, today: Today): Line {
+  const price = today.terms.get(line.productId)?.price;
+  if (!line.savedTerms || !price) return line;
+  const priced = unitPriceOf({ ...line, unitPriceOverride: null }, price) !== null;
+  return priced ? { ...line, savedTerms: { ...line.savedTerms, price } } : line;
+}
+
+/** Today's list prices and VAT rate. Overrides and product figures stay as saved. */
+export function atTodaysPrices(draft: OrderContent, today: Today): OrderContent {
+  return {
+    lines: draft.lines.map((line) => repriceLine(line, today)),
+    vatRate: today.vatRate ?? draft.vatRate,
+  };
+}
+
+export function hasOlderPrices(draft: OrderContent, today: Today): boolean {
+  if (draft.vatRate && today.vatRate && draft.vatRate !== today.vatRate) return true;
+  return draft.lines.some((line) => {
+    const price = today.terms.get(line.productId)?.price;
+    if (!line.savedTerms || !price) return false;
+    const current = unitPriceOf(line, price);
+    return current !== null && !isEqual(current, unitPriceOf(line, line.savedTerms.price));
+  });
+}
