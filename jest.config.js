@@ -3,8 +3,13 @@ const untranspiled = [
   '@react-navigation',
   '@?expo',
   '@reduxjs',
+  'cheap-ruler',
+  'delaunator',
+  'flatbush',
+  'flatqueue',
   'immer',
   'react-redux',
+  'robust-predicates',
   'standard-navigation',
 ];
 const transformIgnorePatterns = [`node_modules/(?!(${untranspiled.join('|')}))`];

@@ -1,0 +1,113 @@
+import type { Locality } from '../geo/geodata';
+import { kmBetween } from '../geo/geometry';
+import { countyOf, type Clue } from './clues';
+import { ROMANIA } from './countries';
+import { isCity, type Gazetteer } from './gazetteer';
+import { matchesOf, type Match } from './matches';
+import { countiesOf } from './region';
+
+/** The localities that an address may mean, likeliest first. Sure only of a single one. */
+export interface Reading {
+  localities: Locality[];
+  isSure: boolean;
+}
+
+/** A locality is taken over its namesakes when it is this many times the size of the next. */
+const DOMINANCE = 5;
+/** Stands in for a population that the data lacks: about that of the median commune. */
+const USUAL_POPULATION = 3000;
+/** "Dumbrăvița, Timișoara" is the Dumbrăvița this close to the city. */
+const OUTSKIRTS_KM = 20;
+
+function sizeOf({ population }: Locality): number {
+  return population || USUAL_POPULATION;
+}
+
+/** Those that pass the test or, when none does, all of them. */
+function preferring(matches: Match[], test: (match: Match) => boolean): Match[] {
+  const passing = matches.filter(test);
+  return passing.length > 0 ? passing : matches;
+}
+
+function namesCommune({ label }: Clue): boolean {
+  return label === 'commune' || label === 'town';
+}
+
+/** Whether `outer` names the commune or the city in which `inner` lies. */
+function contains(outer: Match, inner: Match, gazetteer: Gazetteer): boolean {
+  if (outer.clue === inner.clue) return false;
+  if (outer.locality === inner.locality) return namesCommune(outer.clue);
+  if (outer.locality.commune === inner.locality.commune) {
+    if (namesCommune(outer.clue) !== namesCommune(inner.clue)) return namesCommune(outer.clue);
+    return !gazetteer.isSeat(inner.locality);
+  }
+  return (
+    inner.isSure &&
+    isCity(outer.locality) &&
+    outer.locality.population > inner.locality.population &&
+    kmBetween(outer.locality.point, inner.locality.point) <= OUTSKIRTS_KM
+  );
+}
+
+/** Narrows the matches to those that the address as a whole speaks for. */
+function shortlist(matches: Match[], clues: Clue[], gazetteer: Gazetteer): Match[] {
+  const backed = matches.filter((inner) =>
+    matches.some((outer) => contains(outer, inner, gazetteer)),
+  );
+  if (backed.length > 0) {
+    return preferring(backed, ({ isSure }) => isSure).map((match) => ({ ...match, isSure: true }));
+  }
+
+  // A village that we lack falls back to its commune, whatever namesakes it has elsewhere.
+  const communes = matches.filter(({ clue, isSure }) => namesCommune(clue) && isSure);
+  const areSeats = communes.every(
+    ({ locality }) => locality.seat || !gazetteer.seatOf(locality).seat,
+  );
+  if (communes.length > 0 && areSeats) return matches.filter(({ clue }) => namesCommune(clue));
+
+  const believed = new Set(matches.filter(({ isSure }) => isSure).map(({ clue }) => clue));
+  const rest = preferring(matches, ({ clue }) => believed.has(clue));
+  if (communes.length > 0 || !clues.some(namesCommune)) return rest;
+  // The village that we have may be a namesake of the one in the commune that we cannot place.
+  return matches.map((match) => ({ ...match, isSure: false }));
+}
+
+function rank(matches: Match[]): Reading {
+  const ranked = matches.toSorted(
+    (a, b) => sizeOf(b.locality) - sizeOf(a.locality) || +b.isSure - +a.isSure,
+  );
+  const [best] = ranked;
+  if (!best) return { localities: [], isSure: false };
+  const isOutranked = ({ clue, locality }: Match): boolean =>
+    locality.commune === best.locality.commune ||
+    (clue.key === best.clue.key && sizeOf(best.locality) >= DOMINANCE * sizeOf(locality));
+  return best.isSure && ranked.every(isOutranked)
+    ? { localities: [best.locality], isSure: true }
+    : { localities: [...new Set(ranked.map(({ locality }) => locality))], isSure: false };
+}
+
+/** Weighs the clues of an address against each other. */
+export function choose(clues: Clue[], gazetteer: Gazetteer): Reading {
+  const counties = countiesOf(clues, gazetteer);
+  const places = clues.filter(
+    ({ key, label }) => label !== 'county' && label !== 'postcode' && !ROMANIA.has(key),
+  );
+  const all = places.flatMap((clue) => matchesOf(clue, counties, gazetteer));
+
+  // "Arad" is the town only when nothing else in the address is a place in its county.
+  const mayBeCounty = ({ clue, locality }: Match): boolean =>
+    clue.label === 'none' && countyOf(clue.key, gazetteer) === locality.county;
+  const others = all.filter((match) => !mayBeCounty(match));
+  const matches = others.some(({ isSure }) => isSure) ? others : all;
+  const reading = rank(shortlist(matches, places, gazetteer));
+
+  const isCountyTown =
+    reading.isSure &&
+    matches.some((match) => mayBeCounty(match) && match.locality === reading.localities[0]);
+  const mayNameVillage = ({ key, street }: Clue): boolean => !street && !countyOf(key, gazetteer);
+  if (isCountyTown && places.some(mayNameVillage)) {
+    return { localities: [...rank(others).localities, ...reading.localities], isSure: false };
+  }
+  const hasUnknownCounty = counties.length === 0 && clues.some(({ label }) => label === 'county');
+  return hasUnknownCounty ? { ...reading, isSure: false } : reading;
+}

@@ -1,0 +1,137 @@
+import { COUNTIES, type County } from '../geo/counties';
+import type { Locality } from '../geo/geodata';
+import { FOREIGN_COUNTRIES } from './countries';
+import { isOneSlipApart, spellingsOf } from './spellings';
+import { keyOf, type Word } from './words';
+
+/** The data does not tell towns from communes, so size stands in for rank. */
+export function isTown({ population }: Locality): boolean {
+  return population >= 10_000;
+}
+
+export function isCity({ population }: Locality): boolean {
+  return population >= 30_000;
+}
+
+/** Shorter names are too often one letter from another word. */
+const MIN_SLIP_LENGTH = 4;
+/** Without a county, a slip is looked for among the seats of at least this size only. */
+const MIN_SLIP_POPULATION = 5000;
+
+function add<Key, Value>(index: Map<Key, Value[]>, key: Key, value: Value): void {
+  const values = index.get(key);
+  if (!values) index.set(key, [value]);
+  else if (values.at(-1) !== value) values.push(value);
+}
+
+/** "Nicolae Bălcescu" as "N. Bălcescu", and the town "Sighetu Marmației" as "Sighetu". */
+function shortForms(locality: Locality): string[] {
+  const [first = '', ...rest] = locality.name.split(/[ -]/);
+  if (rest.length === 0) return [];
+  return [[first[0], ...rest].join(' '), ...(isCity(locality) ? [first] : [])];
+}
+
+/** The names of localities and counties, indexed by key. */
+export class Gazetteer {
+  private readonly byName = new Map<string, Locality[]>();
+  private readonly byAlias = new Map<string, Locality[]>();
+  private readonly byFirstWord = new Map<string, Locality[]>();
+  private readonly seats = new Map<number, Locality>();
+  private readonly countiesByName = new Map<string, County>();
+  /** Each known phrase, and each beginning of one, with whether it is whole. */
+  private readonly phrases = new Map<string, boolean>();
+  private readonly slipTargets = new Map<County | 'anywhere', [key: string, Locality][]>();
+
+  constructor(localities: Locality[]) {
+    const ranked = localities.toSorted((a, b) => +b.seat - +a.seat || b.population - a.population);
+    for (const locality of ranked) this.addLocality(locality);
+    for (const county of COUNTIES) {
+      for (const key of spellingsOf(county.name)) this.countiesByName.set(key, county);
+    }
+    for (const keys of [this.byName, this.byAlias, this.countiesByName, FOREIGN_COUNTRIES]) {
+      for (const key of keys.keys()) this.addPhrase(key);
+    }
+  }
+
+  private addLocality(locality: Locality): void {
+    if (!this.seats.has(locality.commune)) this.seats.set(locality.commune, locality);
+    for (const key of spellingsOf(locality.name)) {
+      add(this.byName, key, locality);
+      add(this.slipTargets, locality.county, [key, locality]);
+      if (locality.population >= MIN_SLIP_POPULATION && this.isSeat(locality)) {
+        add(this.slipTargets, 'anywhere', [key, locality]);
+      }
+    }
+    add(this.byFirstWord, keyOf(locality.name).split(' ')[0], locality);
+    for (const alias of [...locality.aliases, ...shortForms(locality)]) {
+      add(this.byAlias, keyOf(alias), locality);
+    }
+  }
+
+  private addPhrase(key: string): void {
+    this.phrases.set(key, true);
+    for (let space = key.indexOf(' '); space > 0; space = key.indexOf(' ', space + 1)) {
+      const beginning = key.slice(0, space);
+      if (!this.phrases.has(beginning)) this.phrases.set(beginning, false);
+    }
+  }
+
+  /** How many words from `start` make the longest name of a locality, county or country. */
+  phraseLength(words: Word[], start: number): number {
+    let length = 0;
+    let key = '';
+    for (let at = start; at < words.length; at += 1) {
+      key += (key && ' ') + words[at]?.key;
+      const isWhole = this.phrases.get(key);
+      if (isWhole === undefined) break;
+      if (isWhole) length = at - start + 1;
+    }
+    return length;
+  }
+
+  named(key: string): Locality[] {
+    return this.byName.get(key) ?? [];
+  }
+
+  /** By a former, foreign or shortened name. */
+  aliased(key: string): Locality[] {
+    return this.byAlias.get(key) ?? [];
+  }
+
+  beginningWith(word: string): Locality[] {
+    return this.byFirstWord.get(word) ?? [];
+  }
+
+  /** One slip away: any locality in the given counties or, given none, a large one anywhere. */
+  nearlyNamed(key: string, counties: County[]): Locality[] {
+    if (key.length < MIN_SLIP_LENGTH) return [];
+    const scopes = counties.length > 0 ? counties : (['anywhere'] as const);
+    return scopes
+      .flatMap(
+        (scope) => this.slipTargets.get(scope)?.filter(([name]) => isOneSlipApart(key, name)) ?? [],
+      )
+      .map(([, locality]) => locality);
+  }
+
+  /** Where the data marks no seat, the commune's largest village stands in. */
+  seatOf(locality: Locality): Locality {
+    return this.seats.get(locality.commune) ?? locality;
+  }
+
+  isSeat(locality: Locality): boolean {
+    return this.seatOf(locality) === locality;
+  }
+
+  countyNamed(key: string): County | undefined {
+    return this.countiesByName.get(key);
+  }
+
+  /** What follows "jud." when it is no county's name: "Caraș", "Timișoara" or "Timiss". */
+  countiesLike(key: string): County[] {
+    const cities = this.named(key).filter(isCity);
+    if (cities.length > 0) return cities.map(({ county }) => county);
+    return [...this.countiesByName]
+      .filter(([name]) => name.startsWith(`${key} `) || isOneSlipApart(key, name))
+      .map(([, county]) => county);
+  }
+}

@@ -1,0 +1,43 @@
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { ESTIMATE_PATH, estimateRequest } from '../src/services/shipping/wire';
+import type { Estimator } from './estimator';
+import { handleError, MAX_BODY_BYTES, refuse } from './refusals';
+import type { Settings } from './settings';
+
+/** The app gives up after as long. */
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export async function buildApp(
+  estimate: Estimator,
+  { TRUST_PROXY, RATE_LIMIT_PER_MINUTE }: Settings,
+  log: { write(line: string): void },
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { stream: log },
+    // Fastify's request lines hold the client's IP address and the query string.
+    logController: new LogController({ disableRequestLogging: true }),
+    // Fastify's own `true` believes the whole of X-Forwarded-For, whose start the client writes.
+    trustProxy: TRUST_PROXY === true ? (_address, hop) => hop === 0 : TRUST_PROXY,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  app.removeContentTypeParser('text/plain');
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_request, reply) => refuse(reply, 404));
+  await app.register(rateLimit, { max: RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 });
+
+  app.get('/health', { config: { rateLimit: false } }, () => ({ status: 'ok' }));
+
+  app.post(ESTIMATE_PATH, (request, reply) => {
+    const { data, error } = estimateRequest.safeParse(request.body);
+    if (error) {
+      return refuse(reply, 400, error.issues.find(({ code }) => code === 'custom')?.message);
+    }
+    const { status, body } = estimate(data.address);
+    reply.code(status).send(body);
+  });
+
+  return app;
+}
