@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { ambiguousReply, foundReply, notFoundReply } from '../src/services/shipping/wire';
 import { Gazetteer } from './address/gazetteer';
-import { placeName } from './address/placeName';
+import { placeNamer } from './address/placeNames';
 import { readAddress } from './address/readAddress';
 import { roadDistances } from './distance/roadDistances';
 import type { Geodata } from './geo/geodata';
@@ -18,17 +18,18 @@ export type Estimator = (address: string) => Estimate;
 export function createEstimator(geodata: Geodata, origin: Point): Estimator {
   const distances = roadDistances(geodata, origin);
   const gazetteer = new Gazetteer(geodata.localities);
+  const nameOf = placeNamer(geodata.localities, gazetteer);
 
   return (address) => {
     const { localities, isSure } = readAddress(address, gazetteer);
     const [locality] = localities;
     if (!locality) return { status: 404, body: { error: 'not_found' } };
     if (!isSure) {
-      const candidates = localities.map((candidate) => placeName(candidate, gazetteer));
+      const candidates = [...new Set(localities)].map((candidate) => nameOf(candidate));
       return { status: 409, body: { error: 'ambiguous', candidates } };
     }
     const [lng, lat] = locality.point;
     const distanceKm = Math.round(distances.get(locality) as number);
-    return { status: 200, body: { lat, lng, distanceKm, place: placeName(locality, gazetteer) } };
+    return { status: 200, body: { lat, lng, distanceKm, place: nameOf(locality) } };
   };
 }

@@ -1,6 +1,7 @@
+import minBy from 'lodash/minBy';
 import type { Locality } from '../geo/geodata';
 import { kmBetween } from '../geo/geometry';
-import { countyOf, type Clue } from './clues';
+import { countyOf, namesCommune, type Clue } from './clues';
 import { ROMANIA } from './countries';
 import { isCity, type Gazetteer } from './gazetteer';
 import { matchesOf, type Match } from './matches';
@@ -29,10 +30,6 @@ function preferring(matches: Match[], test: (match: Match) => boolean): Match[] 
   return passing.length > 0 ? passing : matches;
 }
 
-function namesCommune({ label }: Clue): boolean {
-  return label === 'commune' || label === 'town';
-}
-
 /** Whether `outer` names the commune or the city in which `inner` lies. */
 function contains(outer: Match, inner: Match, gazetteer: Gazetteer): boolean {
   if (outer.clue === inner.clue) return false;
@@ -50,7 +47,12 @@ function contains(outer: Match, inner: Match, gazetteer: Gazetteer): boolean {
 }
 
 /** Narrows the matches to those that the address as a whole speaks for. */
-function shortlist(matches: Match[], clues: Clue[], gazetteer: Gazetteer): Match[] {
+function shortlist(
+  matches: Match[],
+  clues: Clue[],
+  hasCounty: boolean,
+  gazetteer: Gazetteer,
+): Match[] {
   const backed = matches.filter((inner) =>
     matches.some((outer) => contains(outer, inner, gazetteer)),
   );
@@ -58,18 +60,34 @@ function shortlist(matches: Match[], clues: Clue[], gazetteer: Gazetteer): Match
     return preferring(backed, ({ isSure }) => isSure).map((match) => ({ ...match, isSure: true }));
   }
 
-  // A village that we lack falls back to its commune, whatever namesakes it has elsewhere.
-  const communes = matches.filter(({ clue, isSure }) => namesCommune(clue) && isSure);
-  const areSeats = communes.every(
-    ({ locality }) => locality.seat || !gazetteer.seatOf(locality).seat,
+  const sure = matches.filter(({ isSure }) => isSure);
+  if (!clues.some(namesCommune)) {
+    return preferring(matches, ({ clue }) => sure.some((match) => match.clue === clue));
+  }
+  // A village that we lack falls back to its commune, whatever namesakes it has in the county.
+  const seats = sure.filter(
+    ({ clue, locality }) => namesCommune(clue) && gazetteer.mayBeSeat(locality),
   );
-  if (communes.length > 0 && areSeats) return matches.filter(({ clue }) => namesCommune(clue));
+  if (seats.length > 0 && hasCounty) return seats;
+  if (sure.some(({ clue }) => namesCommune(clue))) {
+    return matches.filter(({ clue, isSure }) => isSure || namesCommune(clue));
+  }
+  // The commune is unknown. Our village is a mere namesake unless its commune is nameless too.
+  const nameless = matches.filter(({ locality }) => hasCounty && !gazetteer.seatOf(locality).seat);
+  return nameless.length > 0 ? nameless : matches.map((match) => ({ ...match, isSure: false }));
+}
 
-  const believed = new Set(matches.filter(({ isSure }) => isSure).map(({ clue }) => clue));
-  const rest = preferring(matches, ({ clue }) => believed.has(clue));
-  if (communes.length > 0 || !clues.some(namesCommune)) return rest;
-  // The village that we have may be a namesake of the one in the commune that we cannot place.
-  return matches.map((match) => ({ ...match, isSure: false }));
+/** "Liteni, lângă Bosanci" is the Liteni nearest to Bosanci. */
+function nearestToLandmark(matches: Match[]): Match[] {
+  const landmarks = matches.filter(({ clue, isSure }) => clue.label === 'near' && isSure);
+  if (landmarks.length === 0) return matches;
+  const gapKm = ({ locality }: Match): number =>
+    Math.min(...landmarks.map((landmark) => kmBetween(landmark.locality.point, locality.point)));
+  const nearest = minBy(
+    matches.filter(({ clue }) => clue.label !== 'near'),
+    gapKm,
+  );
+  return nearest && gapKm(nearest) <= OUTSKIRTS_KM ? [nearest] : matches;
 }
 
 function rank(matches: Match[]): Reading {
@@ -99,7 +117,9 @@ export function choose(clues: Clue[], gazetteer: Gazetteer): Reading {
     clue.label === 'none' && countyOf(clue.key, gazetteer) === locality.county;
   const others = all.filter((match) => !mayBeCounty(match));
   const matches = others.some(({ isSure }) => isSure) ? others : all;
-  const reading = rank(shortlist(matches, places, gazetteer));
+  const reading = rank(
+    shortlist(nearestToLandmark(matches), places, counties.length > 0, gazetteer),
+  );
 
   const isCountyTown =
     reading.isSure &&

@@ -19,6 +19,11 @@ export interface Clue {
   street?: 'numbered' | 'patron' | 'tail' | 'numberedTail';
 }
 
+/** A town has villages too, so its label counts as a commune's. */
+export function namesCommune({ label }: Clue): boolean {
+  return label === 'commune' || label === 'town';
+}
+
 const COUNTY_CODES = new Map(COUNTIES.map((county) => [county.code.toLowerCase(), county]));
 
 export function countyOf(key: string, gazetteer: Gazetteer): County | undefined {

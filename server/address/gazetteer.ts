@@ -31,6 +31,11 @@ function shortForms(locality: Locality): string[] {
   return [[first[0], ...rest].join(' '), ...(isCity(locality) ? [first] : [])];
 }
 
+/** Without the article that a name gains before another word: Moftin, Moftinu Mic. */
+function stem(word: string): string {
+  return word.replace(/(u|le)$/, '');
+}
+
 /** The names of localities and counties, indexed by key. */
 export class Gazetteer {
   private readonly byName = new Map<string, Locality[]>();
@@ -62,7 +67,7 @@ export class Gazetteer {
         add(this.slipTargets, 'anywhere', [key, locality]);
       }
     }
-    add(this.byFirstWord, keyOf(locality.name).split(' ')[0], locality);
+    add(this.byFirstWord, stem(keyOf(locality.name).split(' ')[0] ?? ''), locality);
     for (const alias of [...locality.aliases, ...shortForms(locality)]) {
       add(this.byAlias, keyOf(alias), locality);
     }
@@ -99,18 +104,16 @@ export class Gazetteer {
   }
 
   beginningWith(word: string): Locality[] {
-    return this.byFirstWord.get(word) ?? [];
+    return this.byFirstWord.get(stem(word)) ?? [];
   }
 
   /** One slip away: any locality in the given counties or, given none, a large one anywhere. */
-  nearlyNamed(key: string, counties: County[]): Locality[] {
-    if (key.length < MIN_SLIP_LENGTH) return [];
+  nearlyNamed(key: string, counties: County[]): [key: string, Locality][] {
+    if (key.length < MIN_SLIP_LENGTH || /\d/.test(key)) return [];
     const scopes = counties.length > 0 ? counties : (['anywhere'] as const);
-    return scopes
-      .flatMap(
-        (scope) => this.slipTargets.get(scope)?.filter(([name]) => isOneSlipApart(key, name)) ?? [],
-      )
-      .map(([, locality]) => locality);
+    return scopes.flatMap(
+      (scope) => this.slipTargets.get(scope)?.filter(([name]) => isOneSlipApart(key, name)) ?? [],
+    );
   }
 
   /** Where the data marks no seat, the commune's largest village stands in. */
@@ -120,6 +123,11 @@ export class Gazetteer {
 
   isSeat(locality: Locality): boolean {
     return this.seatOf(locality) === locality;
+  }
+
+  /** Also true of every village of a commune whose seat the data does not mark. */
+  mayBeSeat(locality: Locality): boolean {
+    return locality.seat || !this.seatOf(locality).seat;
   }
 
   countyNamed(key: string): County | undefined {

@@ -9,10 +9,8 @@ const BY_POSTCODE = new Map(
 
 /** "Șiria" is a commune, and "Iași, Moldova, România" names a province. */
 export function isAbroad(clues: Clue[], gazetteer: Gazetteer): boolean {
-  const namesCountry = ({ key, parts, label, street }: Clue): boolean =>
-    label === 'none' &&
-    !street &&
-    [key, ...parts].some((name) => FOREIGN_COUNTRIES.has(name) && !gazetteer.named(name).length);
+  const namesCountry = ({ key, label, street }: Clue): boolean =>
+    label === 'none' && !street && FOREIGN_COUNTRIES.has(key) && gazetteer.named(key).length === 0;
   return clues.some(namesCountry) && !clues.some(({ key }) => ROMANIA.has(key));
 }
 

@@ -11,10 +11,15 @@ function combinations(choices: string[][], separator: string): string[] {
 /** The keys under which a name is typed: "Târgu Jiu" is also "Tîrgu Jiu" and "Tg. Jiu". */
 export function spellingsOf(name: string): string[] {
   const vowels = name.split(/([âî])/i).map((piece, at) => (at % 2 ? ['a', 'i'] : [piece]));
-  const shortened = keyOf(name)
-    .split(' ')
-    .map((word) => [word, ...(ABBREVIATIONS.get(word) ?? [])]);
-  return [...new Set([...combinations(vowels, '').map(keyOf), ...combinations(shortened, ' ')])];
+  const key = keyOf(name);
+  const shortened = key.split(' ').map((word) => [word, ...(ABBREVIATIONS.get(word) ?? [])]);
+  return [
+    ...new Set([
+      ...combinations(vowels, '').map(keyOf),
+      ...combinations(shortened, ' '),
+      ...(ABBREVIATIONS.get(key) ?? []),
+    ]),
+  ];
 }
 
 /** Whether one letter added, dropped, changed or swapped with the next turns one into the other. */

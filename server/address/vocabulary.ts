@@ -2,16 +2,17 @@ import { keyOf, type Word } from './words';
 
 /** What a label says the words after it are. */
 export type Label =
-  'village' | 'locality' | 'commune' | 'town' | 'county' | 'street' | 'detail' | 'filler';
+  'village' | 'locality' | 'commune' | 'town' | 'near' | 'county' | 'street' | 'detail' | 'filler';
 
 const LABEL_WORDS: Record<Label, string> = {
   village: 'sat satul satului',
   locality: 'loc localitate localitatea localitatii statiunea',
   commune: 'com comuna comunei',
   town: 'or ors oras orasul orasului mun municipiul municipiului',
+  near: 'langa linga',
   county: 'jud judet judetul judetului',
   street: `str strada stradela strazii bd bdul bld blv blvd bul bulevard bulevardul dul cal calea sos
-    soseaua al aleea intr intrarea piata pta ta spl splai splaiul drum drumul fundatura fdt ulita
+    soseaua al aleea intr intrarea piata pta ta spl splai splaiul drum drumul fdt ulita
     prel prelungirea pasaj pasajul cart cartier cartierul zona via`,
   detail: 'nr no numar numarul bl bloc blocul sc scara ap apt apartament et etaj etajul km corp',
   filler: 'adresa cod codul postal cp fn primaria centru livrare la in din',
@@ -40,7 +41,7 @@ const TITLES = new Set(
 );
 
 export function isTitle({ key }: Word): boolean {
-  return key.length === 1 || TITLES.has(key);
+  return TITLES.has(key);
 }
 
 /** First words of the people, dates and ideals after which both streets and villages are named. */
@@ -64,10 +65,10 @@ export function isPostcode({ key }: Word): boolean {
 }
 
 export function isNumber({ key }: Word): boolean {
-  return key < ':';
+  return /^\d/.test(key);
 }
 
-/** How the words of long names are shortened: "Tg. Mureș", "Rm. Vâlcea", "C-lung". */
+/** How long names, or their words, are shortened: "Tg. Mureș", "Rm. Vâlcea", "C-lung". */
 export const ABBREVIATIONS = new Map([
   ['targu', ['tg']],
   ['sfantu', ['sf', 'sft']],
@@ -77,4 +78,6 @@ export const ABBREVIATIONS = new Map([
   ['gheorghe', ['gh']],
   ['campulung', ['c lung']],
   ['bucuresti', ['buc']],
+  ['cluj napoca', ['cluj']],
+  ['drobeta turnu severin', ['severin', 'tr severin']],
 ]);
