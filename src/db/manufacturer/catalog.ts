@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { PALLET_SIZES } from '../../utils/catalog/pallet';
 import { PRODUCT_KINDS, type Product } from '../../utils/catalog/product';
 import { LANGUAGES } from '../../utils/locale/language';
+import { productLayer } from '../../utils/pallets/productLayer';
 import { parseFile, positiveDecimal, positiveWhole, wholeNumber } from './fields';
 
 const keyword = z.string().trim().toLowerCase();
@@ -24,6 +25,9 @@ function checkPacking(product: Product, context: z.RefinementCtx): void {
       refuse([pieces ? 'layers' : 'pcsPerPallet', size], 'is needed for each allowed size');
     } else if (pieces % layers !== 0) {
       refuse(['pcsPerPallet', size], `${pieces} pieces do not make ${layers} equal layers`);
+    } else if (!productLayer(product, size)) {
+      const fix = 'Check the count and the layers, or state overhangMm';
+      refuse(['pcsPerPallet', size], `${pieces / layers} blocks a layer do not fit. ${fix}`);
     }
   }
 }
