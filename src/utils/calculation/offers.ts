@@ -3,8 +3,8 @@ import type { CountedLine, EditableLine } from './workedLine';
 
 export interface KeepOffer {
   pieces: number;
-  /** What the count becomes, where whole pallets cannot hold it exactly. */
-  roundedUp: { pallets: number; pieces: number } | null;
+  /** Set where whole pallets cannot hold the pieces exactly. */
+  roundsUpToPallets: number | null;
 }
 
 /** After a change of unit, the offer to convert the quantity instead of keeping its number. */
@@ -16,11 +16,8 @@ export function keepOffer(worked: EditableLine): KeepOffer | null {
 
   const quantity = toQuantity(pieces, line, product);
   if (quantity === null) return null;
-  const result = toPieces(quantity, line, product);
-  return {
-    pieces,
-    roundedUp: result === pieces ? null : { pallets: Number(quantity), pieces: result },
-  };
+  const exact = toPieces(quantity, line, product) === pieces;
+  return { pieces, roundsUpToPallets: exact ? null : Number(quantity) };
 }
 
 /** The piece counts that end on a full pallet, above and below the line's. Null where none can. */

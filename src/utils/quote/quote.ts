@@ -1,0 +1,114 @@
+import { totalMeasure, totalsOf, weightWithPallets, type Totals } from '../calculation/totals';
+import type { Figures } from '../calculation/figures';
+import { isCounted, type CountedLine, type WorkedLine } from '../calculation/workedLine';
+import type { PalletSize, PalletSpecs } from '../catalog/pallet';
+import type { Product } from '../catalog/product';
+import type { Decimal } from '../numbers/decimal';
+import { billOf, chargeOf, type Charge } from '../pricing/charge';
+import type { Bill } from '../pricing/vat';
+import type { ShippingEstimate } from '../shipping/estimate';
+import { tidy } from '../text/clean';
+
+export interface QuoteLine {
+  id: string;
+  product: Product;
+  note: string;
+  palletSize: PalletSize;
+  wastePercent: Decimal;
+  figures: Figures;
+}
+
+export interface OmittedLine {
+  /** Its place in the Calculator, from 1. */
+  position: number;
+  name: Product['name'];
+  note: string;
+}
+
+interface QuoteBasis {
+  lines: readonly WorkedLine[];
+  pallets: PalletSpecs;
+  /** The manufacturer's data is the sample. */
+  sample: boolean;
+  date: string;
+}
+
+interface BaseQuote extends Omit<QuoteBasis, 'lines'> {
+  omitted: OmittedLine[];
+  totals: Totals & { m2: Decimal; m3: Decimal; weightWithPalletsKg: Decimal };
+}
+
+/** Has no field for a product's price, so showing one to a customer is a type error. */
+export interface CustomerQuote extends BaseQuote {
+  role: 'customer';
+  lines: QuoteLine[];
+  address: string;
+  shipping: ShippingEstimate | null;
+}
+
+type Parties = Record<'businessName' | 'businessPhone' | 'clientLabel', string>;
+
+export interface WarehouseQuote extends BaseQuote, Parties {
+  role: 'warehouse';
+  lines: (QuoteLine & { charge: Charge | null })[];
+  bill: Bill | null;
+}
+
+/** What the Summary screen, the PDF and the WhatsApp text all show. */
+export type Quote = CustomerQuote | WarehouseQuote;
+
+function quoteLine({ line, product, figures }: CountedLine): QuoteLine {
+  const { id, note, palletSize, wastePercent } = line;
+  return { id, product, note, palletSize, wastePercent, figures };
+}
+
+function omittedLines(lines: readonly WorkedLine[]): OmittedLine[] {
+  return lines.flatMap((worked, index) => {
+    if (isCounted(worked)) return [];
+    const { productId, note } = worked.line;
+    const name =
+      worked.status === 'invalid' ? worked.product.name : { en: productId, ro: productId };
+    return { position: index + 1, name, note };
+  });
+}
+
+function baseQuote({ lines, ...basis }: QuoteBasis): BaseQuote {
+  const totals = totalsOf(lines);
+  return {
+    ...basis,
+    omitted: omittedLines(lines),
+    totals: {
+      ...totals,
+      m2: totalMeasure(lines, 'pcsPerM2'),
+      m3: totalMeasure(lines, 'pcsPerM3'),
+      weightWithPalletsKg: weightWithPallets(totals, basis.pallets),
+    },
+  };
+}
+
+export function customerQuote(
+  basis: QuoteBasis,
+  address: string,
+  shipping: ShippingEstimate | null,
+): CustomerQuote {
+  const lines = basis.lines.filter(isCounted).map(quoteLine);
+  return { ...baseQuote(basis), role: 'customer', lines, address: tidy(address), shipping };
+}
+
+export function warehouseQuote(
+  basis: QuoteBasis,
+  vatRate: Decimal | null,
+  { businessName, businessPhone, clientLabel }: Parties,
+): WarehouseQuote {
+  return {
+    ...baseQuote(basis),
+    role: 'warehouse',
+    businessName: tidy(businessName),
+    businessPhone: tidy(businessPhone),
+    clientLabel,
+    lines: basis.lines
+      .filter(isCounted)
+      .map((line) => ({ ...quoteLine(line), charge: chargeOf(line) })),
+    bill: billOf(basis.lines, vatRate),
+  };
+}
