@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="only light" />
     <title>Zidar</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../assets/brand/icon.png" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -1,0 +1,60 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type { Draft } from '../../utils/calculation/draft';
+import type { Line } from '../../utils/calculation/line';
+import { totalMeasure, totalsOf, weightWithPallets } from '../../utils/calculation/totals';
+import { isCounted, workLine, type WorkedLine } from '../../utils/calculation/workedLine';
+import type { PalletSpecs } from '../../utils/catalog/pallet';
+import type { Decimal } from '../../utils/numbers/decimal';
+import { planSharing } from '../../utils/pallets/sharing';
+import { billOf } from '../../utils/pricing/charge';
+import { selectTermsById } from '../prices/selectors';
+import { selectPickedVatRate, selectRole } from '../settings/selectors';
+import type { RootState } from '../types';
+
+export const selectDraft = (state: RootState): Draft => state[`${selectRole(state)}Draft`].data;
+export const selectLines = (state: RootState): Line[] => selectDraft(state).lines;
+export const selectPalletSpecs = (state: RootState): PalletSpecs => state.manufacturer.pallets;
+
+// A keystroke works out one line again. The others keep their identity, and so do not render.
+const workLineOnce = weakMapMemoize(workLine);
+
+export const selectWorkedLines = createSelector([selectLines, selectTermsById], (lines, terms) =>
+  lines.map((line) => workLineOnce(line, terms.get(line.productId))),
+);
+
+export const selectWorkedLine = (state: RootState, id: string): WorkedLine | undefined =>
+  selectWorkedLines(state).find(({ line }) => line.id === id);
+
+export const selectCountedLines = createSelector([selectWorkedLines], (lines) =>
+  lines.filter(isCounted),
+);
+
+export const selectTotals = createSelector([selectWorkedLines], totalsOf);
+
+export const selectTotalMeasures = createSelector([selectWorkedLines], (lines) => ({
+  m2: totalMeasure(lines, 'pcsPerM2'),
+  m3: totalMeasure(lines, 'pcsPerM3'),
+}));
+
+export const selectWeightWithPallets = createSelector(
+  [selectTotals, selectPalletSpecs],
+  weightWithPallets,
+);
+
+export const selectSharingPlan = createSelector(
+  [selectCountedLines, selectPalletSpecs],
+  (lines, specs) =>
+    planSharing(
+      lines.map(({ product, line, figures }) => ({
+        product,
+        palletSize: line.palletSize,
+        pieces: figures.pieces,
+      })),
+      specs,
+    ),
+);
+
+export const selectVatRate = (state: RootState): Decimal | null =>
+  selectDraft(state).vatRate ?? selectPickedVatRate(state);
+
+export const selectBill = createSelector([selectWorkedLines, selectVatRate], billOf);

@@ -1,0 +1,28 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { differsFrom, hasOlderPrices } from '../../utils/orders/content';
+import { summarise } from '../../utils/orders/listing';
+import type { Order } from '../../utils/orders/order';
+import { selectDraft } from '../draft/selectors';
+import { selectToday } from '../prices/selectors';
+import type { RootState } from '../types';
+import { ordersAdapter } from './slice';
+
+export const { selectAll: selectOrders, selectTotal: selectOrderCount } =
+  ordersAdapter.getSelectors((state: RootState) => state.orders);
+
+export const selectOrder = (state: RootState, id: string): Order | undefined =>
+  state.orders.entities[id];
+
+/** The saved order that the Calculator is editing. */
+export const selectOpenOrder = (state: RootState): Order | undefined =>
+  selectOrder(state, selectDraft(state).id);
+
+export const selectHasUnsavedWork = createSelector(
+  [selectOpenOrder, selectDraft, selectToday],
+  (order, draft, today) => (order ? differsFrom(order, draft, today) : draft.lines.length > 0),
+);
+
+export const selectHasOlderPrices = createSelector([selectDraft, selectToday], hasOlderPrices);
+
+/** Worked out when an order's row first comes into view, not for all 500 at launch. */
+export const summaryOf = weakMapMemoize(summarise);
