@@ -1,0 +1,29 @@
+import { useRef, useState } from 'react';
+
+export const DOUBLE_TAP_MS = 500;
+
+/**
+ * Runs a task once however often it is tapped: further taps are ignored until it ends, and for
+ * `quietMs` from its start. Returns the trigger, and whether the task is running.
+ */
+export function useSingleFlight<Args extends unknown[]>(
+  task: (...args: Args) => unknown,
+  quietMs = 0,
+): [(...args: Args) => Promise<void>, boolean] {
+  const [busy, setBusy] = useState(false);
+  const freeAt = useRef(0);
+
+  async function run(...args: Args): Promise<void> {
+    const start = Date.now();
+    if (start < freeAt.current) return;
+    freeAt.current = Infinity;
+    setBusy(true);
+    try {
+      await task(...args);
+    } finally {
+      freeAt.current = start + quietMs;
+      setBusy(false);
+    }
+  }
+  return [run, busy];
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { layout } from '../../../components/layout';
+import { useLocale } from '../../../components/LocaleContext';
+import { Text } from '../../../components/Text';
+import { size } from '../../../components/theme';
+import { Touchable } from '../../../components/Touchable';
+import { isCounted, type EditableLine } from '../../../utils/calculation/workedLine';
+import { unitPriceText } from '../../../utils/locale/phrases';
+import { chargeOf, unitPriceOf } from '../../../utils/pricing/charge';
+import { useAppNavigation } from '../../navigation/routes';
+import type { ShowDialog } from '../dialogs';
+
+export function LinePrice({
+  worked,
+  show,
+}: {
+  worked: EditableLine;
+  show: ShowDialog;
+}): ReactElement {
+  const locale = useLocale();
+  const { t, money } = locale;
+  const navigation = useAppNavigation();
+  const { line } = worked;
+  const unitPrice = unitPriceOf(line, worked.price);
+  const override = (): void => show({ kind: 'override', lineId: line.id });
+
+  if (!unitPrice) {
+    return (
+      <View style={layout.wrap}>
+        <Chip
+          active
+          icon="tag-outline"
+          title={t('price.missing')}
+          onPress={() => navigation.navigate('PriceList', { productId: line.productId })}
+          testID="set-price"
+        />
+        <Chip title={t('price.own')} onPress={override} testID="unit-price" />
+      </View>
+    );
+  }
+
+  const charge = isCounted(worked) ? chargeOf(worked) : null;
+  return (
+    <View style={[layout.wrap, styles.row]}>
+      <Touchable
+        label={null}
+        onPress={override}
+        style={[layout.row, styles.unitPrice]}
+        testID="unit-price"
+      >
+        <Icon name="pencil-outline" color="actionText" size={20} />
+        <View style={styles.texts}>
+          <Text variant="label" color="actionText">
+            {unitPriceText(locale, unitPrice)}
+          </Text>
+          <Text variant="caption">
+            {t(line.unitPriceOverride ? 'price.fromLine' : 'price.fromList')}
+          </Text>
+        </View>
+      </Touchable>
+      {charge && (
+        <Text variant="heading" style={styles.value} testID="line-value">
+          {money(charge.value)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  unitPrice: { minHeight: size.touch, flexShrink: 1 },
+  texts: { flexShrink: 1 },
+  value: { flexGrow: 1, textAlign: 'right' },
+});

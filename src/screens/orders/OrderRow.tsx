@@ -1,0 +1,94 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { ErrorText } from '../../components/ErrorText';
+import { IconButton } from '../../components/IconButton';
+import { layout } from '../../components/layout';
+import { useLocale } from '../../components/LocaleContext';
+import { Select } from '../../components/Select';
+import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { Touchable } from '../../components/Touchable';
+import { useAppDispatch } from '../../store/hooks';
+import { summaryOf } from '../../store/orders/selectors';
+import { setStatus } from '../../store/orders/thunks';
+import { dotted } from '../../utils/locale/phrases';
+import { NEXT_STATUSES, type Order } from '../../utils/orders/order';
+import { totalText } from '../../utils/quote/wording';
+import type { OrderDialog } from './OrderSheet';
+
+export interface OrderActions {
+  onOpen(id: string): void;
+  show(dialog: OrderDialog): void;
+}
+
+export const OrderRow = memo(function OrderRow({
+  order,
+  onOpen,
+  show,
+}: OrderActions & { order: Order }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const dispatch = useAppDispatch();
+  const swiping = useRef(false);
+  const { id, clientLabel, status } = order;
+  const { totals, bill } = summaryOf(order);
+
+  return (
+    <SwipeToDelete swipingRef={swiping} onSwiped={() => show({ kind: 'delete', order })}>
+      <Card style={styles.card} testID="order">
+        <Touchable
+          label={null}
+          onPress={() => swiping.current || onOpen(id)}
+          style={styles.main}
+          testID="open"
+        >
+          <View style={layout.spread}>
+            <Text variant="heading" numberOfLines={2}>
+              {clientLabel}
+            </Text>
+            <Text variant="heading" color={bill ? 'text' : 'actionText'}>
+              {totalText(locale, bill)}
+            </Text>
+          </View>
+          <Text variant="caption">
+            {dotted(locale.date(order.createdAt), t('count.pieces', { count: totals.pieces }))}
+          </Text>
+          {totals.linesLeftOut > 0 && (
+            <ErrorText>{t('calculator.leftOut', { count: totals.linesLeftOut })}</ErrorText>
+          )}
+        </Touchable>
+        <View style={styles.controls}>
+          <Select
+            label={t('orders.status')}
+            values={NEXT_STATUSES[status]}
+            value={status}
+            labelOf={(option) => t(`status.${option}`)}
+            onChange={(next) => dispatch(setStatus(id, next, status))}
+            minWidth={120}
+            testID="order-status"
+          />
+          <IconButton
+            icon="dots-vertical"
+            label={t('line.menu', { name: clientLabel })}
+            onPress={() => show({ kind: 'menu', order })}
+            testID="order-menu"
+          />
+        </View>
+      </Card>
+    </SwipeToDelete>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  main: { gap: 2, padding: space.md, paddingBottom: space.sm },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.md,
+    paddingBottom: space.sm,
+  },
+});

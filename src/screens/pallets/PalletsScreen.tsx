@@ -1,0 +1,76 @@
+import sumBy from 'lodash/sumBy';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Answer } from '../../components/Answer';
+import { Card } from '../../components/Card';
+import { ErrorText } from '../../components/ErrorText';
+import { useLocale } from '../../components/LocaleContext';
+import { ScrollPage } from '../../components/ScrollPage';
+import { Text } from '../../components/Text';
+import { useGrowingCount } from '../../components/useGrowingCount';
+import {
+  selectCountedLines,
+  selectSharingPlan,
+  selectTotals,
+  selectWeightWithPallets,
+} from '../../store/draft/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { dotted, palletsBySizeText } from '../../utils/locale/phrases';
+import { Screen } from '../navigation/Screen';
+import { LinePalletsCard } from './LinePalletsCard';
+import { SharingCard } from './SharingCard';
+
+function Overview(): ReactElement {
+  const locale = useLocale();
+  const { t, number, kg } = locale;
+  const totals = useAppSelector(selectTotals);
+  const grossKg = useAppSelector(selectWeightWithPallets);
+  const count = sumBy(totals.pallets, 'count');
+  return (
+    <Card testID="pallet-overview">
+      <View>
+        <Answer
+          figure={number(count)}
+          noun={t('noun.palletsToShip', { count })}
+          testID="pallet-count"
+        />
+        <Text variant="caption">{palletsBySizeText(locale, totals)}</Text>
+        <Text variant="caption">
+          {dotted(
+            t('pallets.ofBlocks', { weight: kg(totals.weightKg) }),
+            t('pallets.withPallets', { weight: kg(grossKg) }),
+          )}
+        </Text>
+      </View>
+      {totals.linesLeftOut > 0 && (
+        <ErrorText>{t('calculator.leftOut', { count: totals.linesLeftOut })}</ErrorText>
+      )}
+    </Card>
+  );
+}
+
+function Drawings(): ReactElement {
+  const lines = useAppSelector(selectCountedLines);
+  const plan = useAppSelector(selectSharingPlan);
+  const count = useGrowingCount(plan.shared.length + lines.length, 2);
+  return (
+    <>
+      {plan.saved > 0 && <SharingCard plan={plan} limit={count} />}
+      {lines.slice(0, Math.max(0, count - plan.shared.length)).map((worked) => (
+        <LinePalletsCard key={worked.line.id} worked={worked} />
+      ))}
+    </>
+  );
+}
+
+export function PalletsScreen(): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Screen title={t('pallets.title')}>
+      <ScrollPage tabIndex={0}>
+        <Overview />
+        <Drawings />
+      </ScrollPage>
+    </Screen>
+  );
+}
