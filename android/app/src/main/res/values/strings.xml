@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Zidar</string>
+    <string name="app_name" translatable="false">Zidar</string>
 </resources>
