@@ -26,6 +26,10 @@ export async function buildApp(
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => refuse(reply, 404));
+  app.addHook('preClose', async () => {
+    // Otherwise a connection that is busy now would hold the server open after its reply.
+    app.server.keepAliveTimeout = 1;
+  });
   await app.register(rateLimit, { max: RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 });
 
   app.get('/health', { config: { rateLimit: false } }, () => ({ status: 'ok' }));

@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap';
 import minBy from 'lodash/minBy';
 import type { Locality } from '../geo/geodata';
 import { kmBetween } from '../geo/geometry';
@@ -90,18 +91,24 @@ function nearestToLandmark(matches: Match[]): Match[] {
   return nearest && gapKm(nearest) <= OUTSKIRTS_KM ? [nearest] : matches;
 }
 
+function outranks(best: Match, { clue, locality }: Match): boolean {
+  if (locality.commune === best.locality.commune) return true;
+  return clue.key === best.clue.key && sizeOf(best.locality) >= DOMINANCE * sizeOf(locality);
+}
+
 function rank(matches: Match[]): Reading {
   const ranked = matches.toSorted(
     (a, b) => sizeOf(b.locality) - sizeOf(a.locality) || +b.isSure - +a.isSure,
   );
   const [best] = ranked;
   if (!best) return { localities: [], isSure: false };
-  const isOutranked = ({ clue, locality }: Match): boolean =>
-    locality.commune === best.locality.commune ||
-    (clue.key === best.clue.key && sizeOf(best.locality) >= DOMINANCE * sizeOf(locality));
-  return best.isSure && ranked.every(isOutranked)
+  return best.isSure && ranked.every((match) => outranks(best, match))
     ? { localities: [best.locality], isSure: true }
     : { localities: [...new Set(ranked.map(({ locality }) => locality))], isSure: false };
+}
+
+function mayBeCounty({ clue, locality }: Match, gazetteer: Gazetteer): boolean {
+  return clue.label === 'none' && countyOf(clue.key, gazetteer) === locality.county;
 }
 
 /** Weighs the clues of an address against each other. */
@@ -110,12 +117,10 @@ export function choose(clues: Clue[], gazetteer: Gazetteer): Reading {
   const places = clues.filter(
     ({ key, label }) => label !== 'county' && label !== 'postcode' && !ROMANIA.has(key),
   );
-  const all = places.flatMap((clue) => matchesOf(clue, counties, gazetteer));
+  const all = flatMap(places, (clue) => matchesOf(clue, counties, gazetteer));
 
   // "Arad" is the town only when nothing else in the address is a place in its county.
-  const mayBeCounty = ({ clue, locality }: Match): boolean =>
-    clue.label === 'none' && countyOf(clue.key, gazetteer) === locality.county;
-  const others = all.filter((match) => !mayBeCounty(match));
+  const others = all.filter((match) => !mayBeCounty(match, gazetteer));
   const matches = others.some(({ isSure }) => isSure) ? others : all;
   const reading = rank(
     shortlist(nearestToLandmark(matches), places, counties.length > 0, gazetteer),
@@ -123,9 +128,11 @@ export function choose(clues: Clue[], gazetteer: Gazetteer): Reading {
 
   const isCountyTown =
     reading.isSure &&
-    matches.some((match) => mayBeCounty(match) && match.locality === reading.localities[0]);
-  const mayNameVillage = ({ key, street }: Clue): boolean => !street && !countyOf(key, gazetteer);
-  if (isCountyTown && places.some(mayNameVillage)) {
+    matches.some(
+      (match) => mayBeCounty(match, gazetteer) && match.locality === reading.localities[0],
+    );
+  // In "Necunoscuți, Arad" the unknown word may be a village that we lack, anywhere in the county.
+  if (isCountyTown && places.some(({ key, street }) => !street && !countyOf(key, gazetteer))) {
     return { localities: [...rank(others).localities, ...reading.localities], isSure: false };
   }
   const hasUnknownCounty = counties.length === 0 && clues.some(({ label }) => label === 'county');

@@ -1,3 +1,5 @@
+import flatMap from 'lodash/flatMap';
+import uniqWith from 'lodash/uniqWith';
 import { COUNTIES, type County } from '../geo/counties';
 import { FOREIGN_COUNTRIES, ROMANIA } from './countries';
 import type { Gazetteer } from './gazetteer';
@@ -107,5 +109,7 @@ function cluesInRun({ label, words, number }: Run, gazetteer: Gazetteer): Clue[]
 }
 
 export function cluesOf(address: string, gazetteer: Gazetteer): Clue[] {
-  return runsOf(address, gazetteer).flatMap((run) => cluesInRun(run, gazetteer));
+  const clues = flatMap(runsOf(address, gazetteer), (run) => cluesInRun(run, gazetteer));
+  // A repeat says nothing new, and clues are weighed in pairs.
+  return uniqWith(clues, (a, b) => a.key === b.key && a.label === b.label && a.street === b.street);
 }

@@ -1,7 +1,9 @@
 import { COUNTIES, type County } from '../geo/counties';
 import type { Locality } from '../geo/geodata';
 import { FOREIGN_COUNTRIES } from './countries';
-import { isOneSlipApart, spellingsOf } from './spellings';
+import { add } from './multimap';
+import { isOneSlipApart, SlipIndex, type Named } from './slips';
+import { spellingsOf } from './spellings';
 import { keyOf, type Word } from './words';
 
 /** The data does not tell towns from communes, so size stands in for rank. */
@@ -13,21 +15,10 @@ export function isCity({ population }: Locality): boolean {
   return population >= 30_000;
 }
 
-/** Shorter names are too often one letter from another word. */
-const MIN_SLIP_LENGTH = 4;
-/** Without a county, a slip is looked for among the seats of at least this size only. */
-const MIN_SLIP_POPULATION = 5000;
-
-function add<Key, Value>(index: Map<Key, Value[]>, key: Key, value: Value): void {
-  const values = index.get(key);
-  if (!values) index.set(key, [value]);
-  else if (values.at(-1) !== value) values.push(value);
-}
-
 /** "Nicolae Bălcescu" as "N. Bălcescu", and the town "Sighetu Marmației" as "Sighetu". */
 function shortForms(locality: Locality): string[] {
   const [first = '', ...rest] = locality.name.split(/[ -]/);
-  if (rest.length === 0) return [];
+  if (rest.length === 0 || /\d/.test(locality.name)) return [];
   return [[first[0], ...rest].join(' '), ...(isCity(locality) ? [first] : [])];
 }
 
@@ -45,7 +36,7 @@ export class Gazetteer {
   private readonly countiesByName = new Map<string, County>();
   /** Each known phrase, and each beginning of one, with whether it is whole. */
   private readonly phrases = new Map<string, boolean>();
-  private readonly slipTargets = new Map<County | 'anywhere', [key: string, Locality][]>();
+  private readonly slips = new SlipIndex();
 
   constructor(localities: Locality[]) {
     const ranked = localities.toSorted((a, b) => +b.seat - +a.seat || b.population - a.population);
@@ -62,10 +53,7 @@ export class Gazetteer {
     if (!this.seats.has(locality.commune)) this.seats.set(locality.commune, locality);
     for (const key of spellingsOf(locality.name)) {
       add(this.byName, key, locality);
-      add(this.slipTargets, locality.county, [key, locality]);
-      if (locality.population >= MIN_SLIP_POPULATION && this.isSeat(locality)) {
-        add(this.slipTargets, 'anywhere', [key, locality]);
-      }
+      this.slips.add(key, locality, this.isSeat(locality));
     }
     add(this.byFirstWord, stem(keyOf(locality.name).split(' ')[0] ?? ''), locality);
     for (const alias of [...locality.aliases, ...shortForms(locality)]) {
@@ -108,12 +96,8 @@ export class Gazetteer {
   }
 
   /** One slip away: any locality in the given counties or, given none, a large one anywhere. */
-  nearlyNamed(key: string, counties: County[]): [key: string, Locality][] {
-    if (key.length < MIN_SLIP_LENGTH || /\d/.test(key)) return [];
-    const scopes = counties.length > 0 ? counties : (['anywhere'] as const);
-    return scopes.flatMap(
-      (scope) => this.slipTargets.get(scope)?.filter(([name]) => isOneSlipApart(key, name)) ?? [],
-    );
+  nearlyNamed(key: string, counties: County[]): Named[] {
+    return this.slips.near(key, counties);
   }
 
   /** Where the data marks no seat, the commune's largest village stands in. */

@@ -38,8 +38,11 @@ const byName: Search = (clue, counties, gazetteer) => {
   return [...named, ...matches(clue, gazetteer.aliased(clue.key).filter(isTown), never)];
 };
 
-const byAlias: Search = (clue, _counties, gazetteer) =>
-  matches(clue, gazetteer.aliased(clue.key), gazetteer.named(clue.key).length > 0 ? never : isTown);
+/** A village's other names need a county: "Salzburg" alone is not Ocna Sibiului. */
+const byAlias: Search = (clue, counties, gazetteer) => {
+  const aliased = gazetteer.aliased(clue.key).filter(counties.length > 0 ? always : isTown);
+  return matches(clue, aliased, gazetteer.named(clue.key).length > 0 ? never : isTown);
+};
 
 /** The seat of the commune Moftin is Moftinu Mic. */
 const byFirstWord: Search = (clue, counties, gazetteer) =>

@@ -7,11 +7,17 @@ const BY_POSTCODE = new Map(
   COUNTIES.flatMap((county) => county.postcodes.map((digits) => [digits, county] as const)),
 );
 
-/** "Șiria" is a commune, and "Iași, Moldova, România" names a province. */
+/** "Siria" is no country here: it is how Șiria, in Arad county, is often typed. */
+function namesCountry({ key, label, street }: Clue, gazetteer: Gazetteer): boolean {
+  return label === 'none' && !street && FOREIGN_COUNTRIES.has(key) && !gazetteer.named(key).length;
+}
+
+/** "Iași, Moldova, România" names a province. */
 export function isAbroad(clues: Clue[], gazetteer: Gazetteer): boolean {
-  const namesCountry = ({ key, label, street }: Clue): boolean =>
-    label === 'none' && !street && FOREIGN_COUNTRIES.has(key) && gazetteer.named(key).length === 0;
-  return clues.some(namesCountry) && !clues.some(({ key }) => ROMANIA.has(key));
+  return (
+    clues.some((clue) => namesCountry(clue, gazetteer)) &&
+    !clues.some(({ key }) => ROMANIA.has(key))
+  );
 }
 
 /**

@@ -17,15 +17,14 @@ function isHouseNumber(word: Word | undefined): boolean {
   return word !== undefined && isNumber(word) && !isPostcode(word);
 }
 
-function runsInPart(words: Word[], gazetteer: Gazetteer): Run[] {
-  let run: Run = { label: 'none', words: [] };
-  const runs = [run];
-  const open = (label: Run['label']): void => {
-    run = { label, words: [] };
-    runs.push(run);
-  };
+function open(runs: Run[], label: Run['label']): void {
+  runs.push({ label, words: [] });
+}
 
+function readPart(words: Word[], runs: Run[], gazetteer: Gazetteer): void {
+  open(runs, 'none');
   for (let at = 0; at < words.length; at += 1) {
+    const run = runs.at(-1) as Run;
     const word = words[at] as Word;
     const label = labelOf(word);
     const length = gazetteer.phraseLength(words, at);
@@ -36,28 +35,29 @@ function runsInPart(words: Word[], gazetteer: Gazetteer): Run[] {
       at += length - 1;
     } else if (isPostcode(word)) {
       runs.push({ label: 'postcode', words: [word] });
-      open('none');
+      open(runs, 'none');
     } else if (opensStreet && (isNumber(word) || label === 'filler')) {
       run.words.push(word);
     } else if (isNumber(word)) {
       run.number = 'bare';
-      open('none');
+      open(runs, 'none');
     } else if (label === 'detail') {
       run.number = 'labelled';
-      open('none');
+      open(runs, 'none');
       // The "AB" of "bl. AB" is no county.
       if ((words[at + 1]?.key.length ?? 0) <= 2 && !labelOf(words[at + 1])) at += 1;
     } else if (label === 'filler' || (ROAD_CLASS.test(word.key) && isHouseNumber(words[at + 1]))) {
-      open('none');
+      open(runs, 'none');
     } else if (label) {
-      open(label);
+      open(runs, label);
     } else if (word.key.length > 1 || run.label === 'county') {
       run.words.push(word);
     }
   }
-  return runs.filter(({ words }) => words.length > 0);
 }
 
 export function runsOf(address: string, gazetteer: Gazetteer): Run[] {
-  return partsOf(address).flatMap((words) => runsInPart(words, gazetteer));
+  const runs: Run[] = [];
+  for (const words of partsOf(address)) readPart(words, runs, gazetteer);
+  return runs.filter(({ words }) => words.length > 0);
 }

@@ -78,6 +78,7 @@ export const ABBREVIATIONS = new Map([
   ['gheorghe', ['gh']],
   ['campulung', ['c lung']],
   ['bucuresti', ['buc']],
+  ['sector', ['sect', 'sec']],
   ['cluj napoca', ['cluj']],
   ['drobeta turnu severin', ['severin', 'tr severin']],
 ]);

@@ -40,7 +40,7 @@ export function partsOf(address: string): Word[][] {
 }
 
 export function joinKeys(words: Word[]): string {
-  return words.map(({ key }) => key).join(' ');
+  return words.reduce((keys, { key }) => (keys ? `${keys} ${key}` : key), '');
 }
 
 /** The form in which names are compared: "Târgu-Mureş" is "targu mures". */
