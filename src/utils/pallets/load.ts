@@ -59,10 +59,10 @@ export function stackPallet(
   return { size, pallet, blocks };
 }
 
-/** Each product's pieces, in the order of its first block. */
-export function loadContents({ blocks }: PalletLoad): Lot[] {
+/** One lot a product, in the order in which they first appear. */
+export function mergeLots(lots: readonly Lot[]): Lot[] {
   const counts = new Map<Product, number>();
-  for (const { product } of blocks) counts.set(product, (counts.get(product) ?? 0) + 1);
+  for (const { product, pieces } of lots) counts.set(product, (counts.get(product) ?? 0) + pieces);
   return Array.from(counts, ([product, pieces]) => ({ product, pieces }));
 }
 
@@ -79,7 +79,7 @@ export function loadSteps({ blocks }: PalletLoad): Lot[] {
 
 /** With the pallet's own weight. */
 export function loadWeightKg(load: PalletLoad): Decimal {
-  const lots = loadContents(load).map(({ product, pieces }) => Big(product.weightKg).times(pieces));
+  const lots = loadSteps(load).map(({ product, pieces }) => Big(product.weightKg).times(pieces));
   return sum([load.pallet.weightKg, ...lots]);
 }
 
