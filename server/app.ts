@@ -17,6 +17,8 @@ export async function buildApp(
     logger: { stream: log },
     // Fastify's request lines hold the client's IP address and the query string.
     logController: new LogController({ disableRequestLogging: true }),
+    // With no request lines, a logger for each request would only cost time and memory.
+    childLoggerFactory: (logger) => logger,
     // Fastify's own `true` believes the whole of X-Forwarded-For, whose start the client writes.
     trustProxy: TRUST_PROXY === true ? (_address, hop) => hop === 0 : TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
@@ -30,7 +32,16 @@ export async function buildApp(
     // Otherwise a connection that is busy now would hold the server open after its reply.
     app.server.keepAliveTimeout = 1;
   });
-  await app.register(rateLimit, { max: RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 });
+  await app.register(rateLimit, {
+    max: RATE_LIMIT_PER_MINUTE,
+    timeWindow: 60_000,
+    // Despite the option's name, these are the headers of replies within the limit.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
 
   app.get('/health', { config: { rateLimit: false } }, () => ({ status: 'ok' }));
 

@@ -58,7 +58,11 @@ function shortlist(
     matches.some((outer) => contains(outer, inner, gazetteer)),
   );
   if (backed.length > 0) {
-    return preferring(backed, ({ isSure }) => isSure).map((match) => ({ ...match, isSure: true }));
+    return preferring(backed, ({ isSure }) => isSure).map(({ clue, locality }) => ({
+      clue,
+      locality,
+      isSure: true,
+    }));
   }
 
   const sure = matches.filter(({ isSure }) => isSure);

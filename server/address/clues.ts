@@ -4,7 +4,7 @@ import { COUNTIES, type County } from '../geo/counties';
 import { FOREIGN_COUNTRIES, ROMANIA } from './countries';
 import type { Gazetteer } from './gazetteer';
 import { runsOf, type Run } from './runs';
-import { isGenitive, isNumber, isPatron, isTitle } from './vocabulary';
+import { isGenitive, isPatron, isTitle } from './vocabulary';
 import { joinKeys, type Word } from './words';
 
 /** Words of an address that may name a locality, a county or a country. */
@@ -79,7 +79,7 @@ function streetTail(words: Word[], gazetteer: Gazetteer): Word[] {
     end += length || 1;
     // "Șoseaua București-Ploiești" is named after both its ends.
     if (length > 0 && words[end]?.afterHyphen) end += gazetteer.phraseLength(words, end);
-    if (length > 1 || !(isTitle(word) || isNumber(word))) break;
+    if (length > 1 || !(isTitle(word) || word.isNumber)) break;
   }
   return words.slice(end);
 }
@@ -87,6 +87,7 @@ function streetTail(words: Word[], gazetteer: Gazetteer): Word[] {
 function cluesInRun({ label, words, number }: Run, gazetteer: Gazetteer): Clue[] {
   const [first, last] = [words[0], words.at(-1)] as [Word, Word];
   if (label === 'street') {
+    if (words.length === 1) return [];
     const street = number ? 'numberedTail' : 'tail';
     const clues = cluesIn(streetTail(words, gazetteer), 'none', gazetteer);
     return clues.map((clue) => ({ ...clue, street }));

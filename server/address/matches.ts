@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap';
 import type { County } from '../geo/counties';
 import type { Locality } from '../geo/geodata';
 import { countyOf, namesCommune, type Clue } from './clues';
@@ -50,7 +51,7 @@ const byFirstWord: Search = (clue, counties, gazetteer) =>
 
 const bySlip: Search = (clue, counties, gazetteer) => {
   const { key, label } = clue;
-  return gazetteer.nearlyNamed(key, counties).flatMap(([name, locality]) => {
+  return flatMap(gazetteer.nearlyNamed(key, counties), ([name, locality]) => {
     const minLength =
       name[0] === key[0] ? TELLING_LENGTH : isCity(locality) ? UNMISTAKABLE_LENGTH : Infinity;
     const isSure = key.length >= minLength && isTown(locality) && label !== 'village';
@@ -62,7 +63,7 @@ const bySlip: Search = (clue, counties, gazetteer) => {
 
 /** A known name beside unknown words: "Iași Copou", "str. Liviu Rebreanu Deva". */
 const byPart: Search = (clue, counties, gazetteer) =>
-  clue.parts.flatMap((part) => {
+  flatMap(clue.parts, (part) => {
     const isTelling = counties.length > 0 || part.length >= TELLING_LENGTH;
     const named = gazetteer.named(part).filter(isTelling ? always : isTown);
     return matches(clue, [...named, ...gazetteer.aliased(part).filter(isCity)], ({ population }) =>
@@ -77,7 +78,7 @@ function amongSeats(search: Search, strictly = false): Search {
   return (clue, counties, gazetteer) =>
     search(clue, counties, gazetteer)
       .filter(({ locality }) => (strictly ? locality.seat : gazetteer.mayBeSeat(locality)))
-      .map((match) => ({ ...match, isSure: true }));
+      .map(({ locality }) => ({ clue, locality, isSure: true }));
 }
 
 const SEARCHES = [byName, byAlias, bySlip, byFirstWord, byPart];

@@ -42,5 +42,5 @@ export function countiesOf(clues: Clue[], gazetteer: Gazetteer): County[] {
     // People give the capital's suburbs as "Otopeni, București".
     if (county === BUCHAREST) townOrCounty.push(ILFOV);
   }
-  return [...new Set([labelled, named, posted, townOrCounty].find(({ length }) => length > 0))];
+  return [labelled, named, posted, townOrCounty].find(({ length }) => length > 0) ?? [];
 }

@@ -1,5 +1,5 @@
 import type { Gazetteer } from './gazetteer';
-import { isNumber, isPostcode, labelOf, type Label } from './vocabulary';
+import { isPostcode, labelOf, type Label } from './vocabulary';
 import { partsOf, type Word } from './words';
 
 /** Words that stand together, with no comma, label or number between them. */
@@ -14,7 +14,7 @@ export interface Run {
 const ROAD_CLASS = /^d[njc]$/;
 
 function isHouseNumber(word: Word | undefined): boolean {
-  return word !== undefined && isNumber(word) && !isPostcode(word);
+  return word !== undefined && word.isNumber && !isPostcode(word);
 }
 
 function open(runs: Run[], label: Run['label']): void {
@@ -36,9 +36,9 @@ function readPart(words: Word[], runs: Run[], gazetteer: Gazetteer): void {
     } else if (isPostcode(word)) {
       runs.push({ label: 'postcode', words: [word] });
       open(runs, 'none');
-    } else if (opensStreet && (isNumber(word) || label === 'filler')) {
+    } else if (opensStreet && (word.isNumber || label === 'filler')) {
       run.words.push(word);
-    } else if (isNumber(word)) {
+    } else if (word.isNumber) {
       run.number = 'bare';
       open(runs, 'none');
     } else if (label === 'detail') {

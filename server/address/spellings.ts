@@ -1,10 +1,11 @@
+import flatMap from 'lodash/flatMap';
 import { ABBREVIATIONS } from './vocabulary';
 import { keyOf } from './words';
 
 /** Every way to take one choice from each list, joined. */
 function combinations(choices: string[][], separator: string): string[] {
   return choices.reduce((heads, tails) =>
-    heads.flatMap((head) => tails.map((tail) => head + separator + tail)),
+    flatMap(heads, (head) => tails.map((tail) => head + separator + tail)),
   );
 }
 
@@ -16,5 +17,5 @@ function withAbbreviations(key: string): string[] {
 /** The keys under which a name is typed: "Târgu Jiu" is also "Tîrgu Jiu" and "Tg. Jiu". */
 export function spellingsOf(name: string): string[] {
   const vowels = name.split(/([âî])/i).map((piece, at) => (at % 2 ? ['a', 'i'] : [piece]));
-  return [...new Set(combinations(vowels, '').map(keyOf).flatMap(withAbbreviations))];
+  return [...new Set(flatMap(combinations(vowels, '').map(keyOf), withAbbreviations))];
 }

@@ -61,11 +61,7 @@ export function isGenitive({ plain }: Word): boolean {
 }
 
 export function isPostcode({ key }: Word): boolean {
-  return /^\d{6}$/.test(key);
-}
-
-export function isNumber({ key }: Word): boolean {
-  return /^\d/.test(key);
+  return key.length === 6 && /^\d+$/.test(key);
 }
 
 /** How long names, or their words, are shortened: "Tg. Mureș", "Rm. Vâlcea", "C-lung". */

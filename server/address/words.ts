@@ -3,22 +3,43 @@ export interface Word {
   plain: string;
   /** The same without its article, so that "Podul" meets "Podu" and "Roșiorii" "Roșiori". */
   key: string;
+  /** Begins with a digit. */
+  isNumber: boolean;
   afterHyphen: boolean;
 }
 
 const PART_BREAK = /[,;|/()\n]/;
 // Digits keep the letters after them ("12A") but not those before ("nr12", "sector3").
-const WORD_OR_HYPHEN = /\d[\p{L}\d]*|\p{L}+|-/gu;
+const WORD_OR_HYPHEN = /\d\w*|[a-z_]+|-/g;
 
-function plainText(text: string): string {
+/** A character in plain ASCII. Letters that have no such form become "_", and marks nothing. */
+function plainCharacter(character: string): string {
   return (
-    text
+    character
       .toLowerCase()
       // What ș and ț turn into in text that passed through an old code page.
-      .replace(/[ºªþ]/g, (letter) => (letter === 'þ' ? 't' : 's'))
+      .replace(/[ºª]/, 's')
+      .replace('þ', 't')
       .normalize('NFKD')
       .replace(/[\p{M}\p{Cf}]/gu, '')
+      .replace(/(?![a-z])\p{L}/gu, '_')
+      .replace(/[^\n -~]/g, ' ')
   );
+}
+
+/** Filled as characters are met: normalising each whole address was the slowest step of a request. */
+const PLAIN_CODES = new Int8Array(0x10000).fill(-1);
+
+function plainText(text: string): string {
+  const codes: number[] = [];
+  for (let at = 0; at < text.length; at += 1) {
+    const code = text.charCodeAt(at);
+    if (PLAIN_CODES[code] === -1)
+      PLAIN_CODES[code] = plainCharacter(text.charAt(at)).codePointAt(0) ?? 0;
+    const plain = PLAIN_CODES[code];
+    if (plain) codes.push(plain);
+  }
+  return String.fromCharCode(...codes);
 }
 
 function wordsIn(part: string): Word[] {
@@ -27,7 +48,8 @@ function wordsIn(part: string): Word[] {
   for (const plain of part.match(WORD_OR_HYPHEN) ?? []) {
     if (plain !== '-') {
       const hasArticle = plain.length > 3 && (plain.endsWith('ul') || plain.endsWith('ii'));
-      words.push({ plain, key: hasArticle ? plain.slice(0, -1) : plain, afterHyphen });
+      const key = hasArticle ? plain.slice(0, -1) : plain;
+      words.push({ plain, key, isNumber: plain.charAt(0) <= '9', afterHyphen });
     }
     afterHyphen = plain === '-';
   }

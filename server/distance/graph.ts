@@ -4,10 +4,12 @@ import type { Point } from '../geo/geometry';
 export interface Vertex {
   point: Point;
   edges: { to: Vertex; km: number }[];
+  /** The length of the shortest path here, once `spreadFrom` has run. */
+  km: number;
 }
 
 export function vertexAt(point: Point): Vertex {
-  return { point, edges: [] };
+  return { point, edges: [], km: Infinity };
 }
 
 export function join(a: Vertex, b: Vertex, km: number): void {
@@ -19,20 +21,15 @@ export function areJoined(a: Vertex, b: Vertex): boolean {
   return a === b || a.edges.some(({ to }) => to === b);
 }
 
-/** Dijkstra's algorithm: the length of the shortest path to each vertex that can be reached. */
-export function shortestPaths(start: Vertex): Map<Vertex, number> {
-  const best = new Map([[start, 0]]);
-  const queue = new FlatQueue<[Vertex, number]>();
-  queue.push([start, 0], 0);
-  for (let next = queue.pop(); next; next = queue.pop()) {
-    const [vertex, soFar] = next;
-    if (soFar !== best.get(vertex)) continue;
+/** Dijkstra's algorithm. A vertex that was queued twice improves nothing the second time. */
+export function spreadFrom(start: Vertex): void {
+  const queue = new FlatQueue<Vertex>();
+  start.km = 0;
+  for (let vertex: Vertex | undefined = start; vertex; vertex = queue.pop()) {
     for (const { to, km } of vertex.edges) {
-      const total = soFar + km;
-      if (total >= (best.get(to) ?? Infinity)) continue;
-      best.set(to, total);
-      queue.push([to, total], total);
+      if (vertex.km + km >= to.km) continue;
+      to.km = vertex.km + km;
+      queue.push(to, to.km);
     }
   }
-  return best;
 }

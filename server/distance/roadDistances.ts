@@ -1,6 +1,6 @@
 import type { Geodata, Locality } from '../geo/geodata';
 import { crossingOf, delaunayPairs, kmBetween, nearestAmong, type Point } from '../geo/geometry';
-import { areJoined, join, shortestPaths, vertexAt, type Vertex } from './graph';
+import { areJoined, join, spreadFrom, vertexAt, type Vertex } from './graph';
 import { hilliness, linkKm } from './linkCost';
 import { buildMainRoads } from './mainRoads';
 
@@ -34,8 +34,8 @@ export function roadDistances(geodata: Geodata, origin: Point): Map<Locality, nu
   linkStops([start, ...ends.map(({ stop }) => stop)], geodata);
 
   // The triangulation joins every stop, so each has a path.
-  const paths = shortestPaths(start.vertex);
-  return new Map(ends.map(({ locality, stop }) => [locality, paths.get(stop.vertex) as number]));
+  spreadFrom(start.vertex);
+  return new Map(ends.map(({ locality, stop }) => [locality, stop.vertex.km]));
 }
 
 function linkStops(stops: Stop[], { roads, barriers }: Geodata): void {

@@ -28,16 +28,21 @@ function flat([lng, lat]: Point): [x: number, y: number] {
   return [lng * KM_PER_LNG, lat * KM_PER_LAT];
 }
 
+/** Half the default, which suits searches for a few neighbours. */
+const POINT_NODE_SIZE = 8;
+
 export type Nearest<Item> = (point: Point, count: number, withinKm?: number) => Item[];
 
 /** Indexes the items, to find those around a point, nearest first. */
 export function nearestAmong<Item extends Placed>(items: Item[]): Nearest<Item> {
   if (items.length === 0) return () => [];
-  const index = new Flatbush(items.length);
+  const index = new Flatbush(items.length, POINT_NODE_SIZE);
   for (const { point } of items) index.add(...flat(point));
   index.finish();
-  return (point, count, withinKm) =>
-    index.neighbors(...flat(point), count, withinKm).map((at) => items[at] as Item);
+  return (point, count, withinKm) => {
+    const [x, y] = flat(point);
+    return index.neighbors(x, y, count, withinKm).map((at) => items[at] as Item);
+  };
 }
 
 /** The edges of the items' Delaunay triangulation, each once. */
