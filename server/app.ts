@@ -8,6 +8,15 @@ import type { Settings } from './settings';
 /** The app gives up after as long. */
 const REQUEST_TIMEOUT_MS = 10_000;
 
+/** A locality's reply is always the same object, so it is encoded once. */
+const encoded = new WeakMap<object, Buffer>();
+
+function encode(body: object): Buffer {
+  let bytes = encoded.get(body);
+  if (!bytes) encoded.set(body, (bytes = Buffer.from(JSON.stringify(body))));
+  return bytes;
+}
+
 export async function buildApp(
   estimate: Estimator,
   { TRUST_PROXY, RATE_LIMIT_PER_MINUTE }: Settings,
@@ -51,7 +60,7 @@ export async function buildApp(
       return refuse(reply, 400, error.issues.find(({ code }) => code === 'custom')?.message);
     }
     const { status, body } = estimate(data.address);
-    reply.code(status).send(body);
+    reply.code(status).type('application/json; charset=utf-8').send(encode(body));
   });
 
   return app;

@@ -1,10 +1,11 @@
+import memoize from 'lodash/memoize';
 import type { z } from 'zod';
 import type { ambiguousReply, foundReply, notFoundReply } from '../src/services/shipping/wire';
 import { Gazetteer } from './address/gazetteer';
 import { placeNamer } from './address/placeNames';
 import { readAddress } from './address/readAddress';
 import { roadDistances } from './distance/roadDistances';
-import type { Geodata } from './geo/geodata';
+import type { Geodata, Locality } from './geo/geodata';
 import type { Point } from './geo/geometry';
 
 export type Estimate =
@@ -19,6 +20,11 @@ export function createEstimator(geodata: Geodata, origin: Point): Estimator {
   const distances = roadDistances(geodata, origin);
   const gazetteer = new Gazetteer(geodata.localities);
   const nameOf = placeNamer(geodata.localities, gazetteer);
+  const found = memoize((locality: Locality): Estimate => {
+    const [lng, lat] = locality.point;
+    const distanceKm = Math.round(distances.get(locality) as number);
+    return { status: 200, body: { lat, lng, distanceKm, place: nameOf(locality) } };
+  });
 
   return (address) => {
     const { localities, isSure } = readAddress(address, gazetteer);
@@ -28,8 +34,6 @@ export function createEstimator(geodata: Geodata, origin: Point): Estimator {
       const candidates = [...new Set(localities)].map((candidate) => nameOf(candidate));
       return { status: 409, body: { error: 'ambiguous', candidates } };
     }
-    const [lng, lat] = locality.point;
-    const distanceKm = Math.round(distances.get(locality) as number);
-    return { status: 200, body: { lat, lng, distanceKm, place: nameOf(locality) } };
+    return found(locality);
   };
 }

@@ -27,6 +27,11 @@ function stem(word: string): string {
   return word.replace(/(u|le)$/, '');
 }
 
+interface Phrase {
+  isName: boolean;
+  continues: boolean;
+}
+
 /** The names of localities and counties, indexed by key. */
 export class Gazetteer {
   private readonly byName = new Map<string, Locality[]>();
@@ -34,8 +39,8 @@ export class Gazetteer {
   private readonly byFirstWord = new Map<string, Locality[]>();
   private readonly seats = new Map<number, Locality>();
   private readonly countiesByName = new Map<string, County>();
-  /** Each known phrase, and each beginning of one, with whether it is whole. */
-  private readonly phrases = new Map<string, boolean>();
+  /** Each known name, and each run of words that a longer one begins with. */
+  private readonly phrases = new Map<string, Phrase>();
   private readonly slips = new SlipIndex();
 
   constructor(localities: Locality[]) {
@@ -61,11 +66,16 @@ export class Gazetteer {
     }
   }
 
+  private phrase(key: string): Phrase {
+    const phrase = this.phrases.get(key) ?? { isName: false, continues: false };
+    this.phrases.set(key, phrase);
+    return phrase;
+  }
+
   private addPhrase(key: string): void {
-    this.phrases.set(key, true);
+    this.phrase(key).isName = true;
     for (let space = key.indexOf(' '); space > 0; space = key.indexOf(' ', space + 1)) {
-      const beginning = key.slice(0, space);
-      if (!this.phrases.has(beginning)) this.phrases.set(beginning, false);
+      this.phrase(key.slice(0, space)).continues = true;
     }
   }
 
@@ -75,9 +85,9 @@ export class Gazetteer {
     let key = '';
     for (let at = start; at < words.length; at += 1) {
       key += (key && ' ') + words[at]?.key;
-      const isWhole = this.phrases.get(key);
-      if (isWhole === undefined) break;
-      if (isWhole) length = at - start + 1;
+      const phrase = this.phrases.get(key);
+      if (phrase?.isName) length = at - start + 1;
+      if (!phrase?.continues) break;
     }
     return length;
   }
