@@ -16,7 +16,11 @@ module.exports = {
     only('src/db', '^src/utils/', SERVICE_INTERFACES),
     only('src/services', '^src/utils/'),
     only('src/utils'),
-    only('server', '^src/services/shipping/wire\\.ts$', '^src/db/manufacturer/config\\.(ts|json)$'),
+    only(
+      'server',
+      '^src/services/shipping/wire\\.ts$',
+      '^src/db/manufacturer/config(Schema\\.ts|\\.json)$',
+    ),
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
     {
       name: 'no-stand-ins-in-the-product',

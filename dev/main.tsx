@@ -4,6 +4,7 @@ import { App } from '../src/App';
 import { bundledFiles } from '../src/db/manufacturer/bundled';
 import { createHttpShipping } from '../src/services/shipping/httpShipping';
 import type { Services } from '../src/services/types';
+import { nameDropdownDialogs } from './nameDropdownDialogs';
 import { createBrowserContact } from './standIns/browserContact';
 import { browserDevice } from './standIns/browserDevice';
 import { browserDocuments, failingDocuments } from './standIns/browserDocuments';
@@ -30,6 +31,7 @@ const services: Services = {
   storage: AsyncStorage,
 };
 
+nameDropdownDialogs();
 createRoot(document.getElementById('root') as HTMLElement).render(
   <App services={services} files={bundledFiles} />,
 );

@@ -1,6 +1,6 @@
-import { parseCatalog } from '../src/db/manufacturer/catalog';
+import { parseCatalog } from '../src/db/manufacturer/catalogSchema';
 import catalog from '../src/db/manufacturer/catalog.json';
-import { parseConfig } from '../src/db/manufacturer/config';
+import { parseConfig } from '../src/db/manufacturer/configSchema';
 import config from '../src/db/manufacturer/config.json';
 import { ManufacturerDataError } from '../src/db/manufacturer/fields';
 

@@ -2,7 +2,7 @@ import { mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'nod
 import { join } from 'node:path';
 import { Resvg } from '@resvg/resvg-js';
 import { format, resolveConfig } from 'prettier';
-import { parseCatalog } from '../src/db/manufacturer/catalog';
+import { parseCatalog } from '../src/db/manufacturer/catalogSchema';
 import { ManufacturerDataError } from '../src/db/manufacturer/fields';
 import type { Product } from '../src/utils/catalog/product';
 import { blockPortrait } from '../src/utils/drawing/blockPortrait';

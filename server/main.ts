@@ -1,5 +1,5 @@
 import closeWithGrace from 'close-with-grace';
-import { parseConfig } from '../src/db/manufacturer/config';
+import { parseConfig } from '../src/db/manufacturer/configSchema';
 import configFile from '../src/db/manufacturer/config.json';
 import { buildApp } from './app';
 import { createEstimator } from './estimator';

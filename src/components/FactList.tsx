@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Fact } from '../utils/quote/wording';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -12,12 +12,12 @@ export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
         <View key={label}>
           <View style={layout.spread}>
             <Text color={strong ? 'text' : 'muted'}>{label}</Text>
-            <Text variant={strong ? 'figure' : 'heading'} style={styles.value}>
+            <Text variant={strong ? 'figure' : 'heading'} style={layout.endText}>
               {value}
             </Text>
           </View>
           {detail ? (
-            <Text variant="caption" style={styles.value}>
+            <Text variant="caption" style={layout.endText}>
               {detail}
             </Text>
           ) : null}
@@ -26,5 +26,3 @@ export function FactList({ facts }: { facts: readonly Fact[] }): ReactElement {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ value: { flexGrow: 1, textAlign: 'right' } });

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { Icon } from './Icon';
+import { useLocale } from './LocaleContext';
 import { FontScaleLimit, Text } from './Text';
 import { colors, maxFontScale, radius, size } from './theme';
 
@@ -24,9 +25,16 @@ interface Props<Value extends string> {
 /** The open list of a Select. It lies over the Select's button, to take its place and width. */
 export function OptionList<Value extends string>(props: Props<Value>): ReactElement {
   const { label, options, value, side, onChange, onClose } = props;
+  const { t } = useLocale();
   const dropdown = useRef<IDropdownRef>(null);
   const [items] = useState(() =>
-    options.map((option) => ({ ...option, testID: `option-${option.value}` })),
+    options.map((option) => ({
+      ...option,
+      testID: `option-${option.value}`,
+      // On a phone, the library's own wrapper hides the radio inside from a screen reader.
+      spoken:
+        option.value === value ? t('common.selected', { option: option.label }) : option.label,
+    })),
   );
   useEffect(() => dropdown.current?.open(), []);
 
@@ -39,8 +47,9 @@ export function OptionList<Value extends string>(props: Props<Value>): ReactElem
         labelField="label"
         valueField="value"
         itemTestIDField="testID"
+        itemAccessibilityLabelField="spoken"
         accessibilityLabel={label}
-        placeholder=""
+        placeholder={label}
         onChange={(item: Option<Value>) => onChange(item.value)}
         onBlur={onClose}
         dropdownPosition={side}
@@ -50,7 +59,7 @@ export function OptionList<Value extends string>(props: Props<Value>): ReactElem
         activeColor={colors.actionTint}
         style={styles.anchor}
         containerStyle={styles.list}
-        flatListProps={{ role: 'radiogroup' }}
+        flatListProps={{ role: 'radiogroup', accessibilityLabel: label }}
         renderRightIcon={() => null}
         renderItem={(item: Option<Value>, selected = false) => (
           <View role="radio" aria-checked={selected} style={styles.option}>
@@ -63,8 +72,11 @@ export function OptionList<Value extends string>(props: Props<Value>): ReactElem
   );
 }
 
+// The library moves its list down by Android's status bar, which edge-to-edge already counts.
+const LIFT = StatusBar.currentHeight ?? 0;
+
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, opacity: 0 },
+  anchor: { position: 'absolute', top: -LIFT, right: 0, bottom: LIFT, left: 0, opacity: 0 },
   list: {
     borderRadius: radius.control,
     borderWidth: 1,
@@ -76,7 +88,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingLeft: 10,
-    paddingRight: 6,
+    paddingLeft: 8,
+    paddingRight: 2,
   },
 });

@@ -13,10 +13,12 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
   const ink = inks[color ?? (variant === 'caption' ? 'muted' : 'text')];
+  // Inter's tabular forms also widen the hyphen, so they are for text with digits only.
+  const hasDigits = typeof props.children === 'string' && /\d/.test(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={useContext(FontScaleLimit)}
-      style={[styles.text, variants[variant], ink, style]}
+      style={[styles.text, variants[variant], ink, hasDigits && styles.tabular, style]}
       {...props}
     />
   );
@@ -24,4 +26,7 @@ export function Text({ variant = 'body', color, style, ...props }: Props): React
 
 const variants = StyleSheet.create(typeScale);
 const inks = StyleSheet.create(mapValues(colors, (color) => ({ color })));
-const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'], flexShrink: 1 } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

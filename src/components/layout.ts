@@ -16,6 +16,8 @@ export const layout = StyleSheet.create({
   },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   page: { padding: space.md, paddingTop: space.xs, gap: space.md, flexGrow: 1 },
+  /** The second text of a `spread`, which stays on the right when it drops. */
+  endText: { flexGrow: 1, textAlign: 'right' },
   centredText: { textAlign: 'center' },
 });
 

@@ -1,4 +1,4 @@
-import { configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, type Reducer, type Store } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { persistStore } from 'redux-persist';
 import { ManufacturerDataError } from '../db/manufacturer/fields';
@@ -50,8 +50,8 @@ function createStore(services: Services, manufacturer: Manufacturer, stored: Sto
     version: services.device.appVersion,
     hasShippingServer: services.shipping !== null,
   };
-  const store: AppStore = configureStore({
-    reducer: {
+  const store = configureStore({
+    reducer: combineReducers({
       manufacturer: () => manufacturer,
       build: () => build,
       settings: row('settings', settingsSlice.reducer),
@@ -65,7 +65,7 @@ function createStore(services: Services, manufacturer: Manufacturer, stored: Sto
         { unwritten: [], damaged: stored.damaged },
         storageHealthSlice.reducer,
       ),
-    },
+    }),
     // The two development checks would walk 500 orders on every keystroke.
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),

@@ -1,6 +1,6 @@
-import { parseCatalog } from '../../src/db/manufacturer/catalog';
+import { parseCatalog } from '../../src/db/manufacturer/catalogSchema';
 import catalogFile from '../../src/db/manufacturer/catalog.json';
-import { parseConfig } from '../../src/db/manufacturer/config';
+import { parseConfig } from '../../src/db/manufacturer/configSchema';
 import configFile from '../../src/db/manufacturer/config.json';
 
 export const products = parseCatalog(catalogFile);

@@ -1,6 +1,6 @@
 import type { Product } from '../../utils/catalog/product';
-import { parseCatalog } from './catalog';
-import { parseConfig, type ManufacturerConfig } from './config';
+import { parseCatalog } from './catalogSchema';
+import { parseConfig, type ManufacturerConfig } from './configSchema';
 import { ManufacturerDataError } from './fields';
 
 /** The manufacturer's files as bundled, not yet checked. */

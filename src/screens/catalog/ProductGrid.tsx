@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardStyles } from '../../components/Card';
 import { Heading } from '../../components/Heading';
-import { layout } from '../../components/layout';
+import { layout, useIsNarrow } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { ProductImage } from '../../components/ProductImage';
 import { ScrollPage } from '../../components/ScrollPage';
@@ -22,6 +22,7 @@ interface Props {
 
 function ProductCard({ product, onPick, testID }: Props & { product: Product }): ReactElement {
   const { language, kg } = useLocale();
+  const narrow = useIsNarrow();
   const [name, dimensions, weight] = [
     product.name[language],
     dimensionsText(product),
@@ -37,7 +38,7 @@ function ProductCard({ product, onPick, testID }: Props & { product: Product }):
       >
         <ProductImage product={product} height={100} />
         <Text variant="label">{name}</Text>
-        <Text variant="caption">{dimensions}</Text>
+        <Text variant="caption">{narrow ? dimensions.replace(/ × /g, '×') : dimensions}</Text>
         <Text variant="caption">{weight}</Text>
       </Touchable>
     </View>

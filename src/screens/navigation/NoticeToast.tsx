@@ -12,7 +12,7 @@ const ACT_MS = 10_000;
 
 const ACTION_TITLES = {
   undo: 'common.undo',
-  undoStatus: 'common.undo',
+  undoStatus: 'orders.undoStatus',
   saveAgain: 'common.retry',
   copy: 'common.copy',
 } as const;

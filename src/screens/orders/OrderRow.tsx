@@ -48,7 +48,7 @@ export const OrderRow = memo(function OrderRow({
             <Text variant="heading" numberOfLines={2}>
               {clientLabel}
             </Text>
-            <Text variant="heading" color={bill ? 'text' : 'actionText'}>
+            <Text variant="heading" color={bill ? 'text' : 'actionText'} style={layout.endText}>
               {totalText(locale, bill)}
             </Text>
           </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DrawingView } from '../../components/DrawingView';
-import { layout } from '../../components/layout';
+import { layout, useIsNarrow } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
@@ -15,6 +15,7 @@ const FIGURE_WIDTH = 126;
 /** A line's full pallet and its part pallet, side by side, on one ground and at one scale. */
 export function PalletFigures({ groups }: { groups: PalletGroup[] }): ReactElement {
   const locale = useLocale();
+  const narrow = useIsNarrow();
   const figures = groups.map((group) => ({ ...group, drawing: drawPallet(group.load) }));
   const scale = FIGURE_WIDTH / Math.max(...figures.map(({ drawing }) => drawing.width));
   const height = scale * Math.max(...figures.map(({ drawing }) => drawing.height));
@@ -32,7 +33,7 @@ export function PalletFigures({ groups }: { groups: PalletGroup[] }): ReactEleme
             {locale.t('pallets.group', { pallets: count, count: load.blocks.length })}
           </Text>
           <Text variant="caption" style={layout.centredText}>
-            {loadText(locale, load)}
+            {narrow ? loadText(locale, load).replace(' · ', '\n') : loadText(locale, load)}
           </Text>
         </View>
       ))}

@@ -29,13 +29,13 @@ const SummaryLine = memo(function SummaryLine({
     <View style={[styles.line, !first && styles.divided]} testID="summary-line">
       <View style={layout.spread}>
         <Text variant="heading">{line.name}</Text>
-        <Text variant="heading" style={styles.end}>{`${line.pieces} ${t('unit.pc')}`}</Text>
+        <Text variant="heading" style={layout.endText}>{`${line.pieces} ${t('unit.pc')}`}</Text>
       </View>
       <Text variant="caption">{details.filter(Boolean).join('\n')}</Text>
       {line.price && (
         <View style={layout.spread}>
           <Text variant="caption">{line.price.each}</Text>
-          <Text variant="label" style={styles.end}>
+          <Text variant="label" style={layout.endText}>
             {line.price.value}
           </Text>
         </View>
@@ -58,5 +58,4 @@ export function SummaryLines({ lines }: { lines: LineWording[] }): ReactElement 
 const styles = StyleSheet.create({
   line: { gap: 2 },
   divided: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.divider },
-  end: { flexGrow: 1, textAlign: 'right' },
 });

@@ -10,7 +10,9 @@ export type EstimateFailure = ShippingFailure | { kind: TextProblem };
 export const editAddress =
   (address: string): AppThunk =>
   (dispatch) => {
-    dispatch(inDraftOf('customer', deliveryEdited({ address, destination: null })));
+    dispatch(
+      inDraftOf('customer', deliveryEdited({ address, destination: null, outdated: false })),
+    );
   };
 
 /**

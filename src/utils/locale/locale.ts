@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and without it i18next silently uses English plurals.
-import 'intl-pluralrules';
+import './pluralRules';
 import type Big from 'big.js';
 import { createInstance, type TFunction } from 'i18next';
 import memoize from 'lodash/memoize';

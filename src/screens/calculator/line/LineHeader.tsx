@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Heading } from '../../../components/Heading';
 import { IconButton } from '../../../components/IconButton';
+import { useIsNarrow } from '../../../components/layout';
 import { useLocale } from '../../../components/LocaleContext';
 import { ProductImage } from '../../../components/ProductImage';
 import { Text } from '../../../components/Text';
@@ -25,6 +26,7 @@ export const LineHeader = memo(function LineHeader({
   show,
 }: Props): ReactElement {
   const { t, language } = useLocale();
+  const narrow = useIsNarrow();
   const name = product.name[language];
   return (
     <>
@@ -32,7 +34,7 @@ export const LineHeader = memo(function LineHeader({
         <ProductImage product={product} width={52} height={48} />
         <View style={styles.names}>
           <Heading>{name}</Heading>
-          <Text variant="caption">{dimensionsText(product)}</Text>
+          {!narrow && <Text variant="caption">{dimensionsText(product)}</Text>}
         </View>
         <RemoveLineButton id={id} name={name} />
         <IconButton

@@ -62,7 +62,7 @@ export function LinePrice({
         </View>
       </Touchable>
       {charge && (
-        <Text variant="heading" style={styles.value} testID="line-value">
+        <Text variant="heading" style={layout.endText} testID="line-value">
           {money(charge.value)}
         </Text>
       )}
@@ -74,5 +74,4 @@ const styles = StyleSheet.create({
   row: { rowGap: 0 },
   unitPrice: { minHeight: size.touch, flexShrink: 1 },
   texts: { flexShrink: 1 },
-  value: { flexGrow: 1, textAlign: 'right' },
 });

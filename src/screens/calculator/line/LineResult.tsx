@@ -31,7 +31,7 @@ const SizeSelect = memo(function SizeSelect({ id, product, size }: SizeProps): R
       value={size}
       labelOf={palletSizeLabel}
       onChange={(palletSize) => edit({ kind: 'palletSize', palletSize })}
-      minWidth={102}
+      minWidth={96}
       testID="pallet-size"
     />
   );
@@ -106,6 +106,7 @@ export function LineResult({ worked }: { worked: EditableLine }): ReactElement {
 const styles = StyleSheet.create({
   pallets: {
     minHeight: LAST_PALLET_HEIGHT + space.sm + 1,
+    gap: 6,
     marginTop: space.sm,
     paddingTop: space.sm,
     borderTopWidth: 1,

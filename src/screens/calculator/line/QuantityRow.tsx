@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, useIsNarrow } from '../../../components/layout';
@@ -9,6 +10,8 @@ import { fonts } from '../../../components/theme';
 import { UNITS, type Line } from '../../../utils/calculation/line';
 import { stepQuantity, type Step } from '../../../utils/calculation/step';
 import { useEditLine } from './useEditLine';
+
+const DIGIT_WIDTH_EM = 0.67;
 
 const UnitSelect = memo(function UnitSelect({ id, unit }: Pick<Line, 'id' | 'unit'>): ReactElement {
   const { t } = useLocale();
@@ -26,6 +29,12 @@ const UnitSelect = memo(function UnitSelect({ id, unit }: Pick<Line, 'id' | 'uni
   );
 });
 
+/** A long number shrinks to fit between the steppers: with a digit hidden, it would be misread. */
+function fontSizeFor(text: string, narrow: boolean): number {
+  const fieldWidth = narrow ? 70 : 120;
+  return clamp(Math.floor(fieldWidth / (text.length * DIGIT_WIDTH_EM)), 11, 20);
+}
+
 interface Props {
   line: Line;
   invalid: boolean;
@@ -33,7 +42,7 @@ interface Props {
 }
 
 export function QuantityRow({ line: { id, unit, quantity }, ...field }: Props): ReactElement {
-  const { t } = useLocale();
+  const { t, entry } = useLocale();
   const narrow = useIsNarrow();
   const edit = useEditLine(id);
   const onStep = useCallback((step: Step) => edit({ kind: 'step', step }), [edit]);
@@ -51,7 +60,7 @@ export function QuantityRow({ line: { id, unit, quantity }, ...field }: Props): 
           label={t('line.quantity')}
           entry={quantity}
           onEntry={(entry) => edit({ kind: 'quantity', quantity: entry })}
-          style={[styles.field, narrow && styles.narrowField]}
+          style={[styles.field, { fontSize: fontSizeFor(entry(quantity), narrow) }]}
           testID="quantity"
         />
         <StepButton step={1} onStep={onStep} disabled={stepQuantity(quantity, unit, 1) === null} />
@@ -68,7 +77,5 @@ const styles = StyleSheet.create({
     borderRadius: 0,
     textAlign: 'center',
     fontFamily: fonts.strong,
-    fontSize: 20,
   },
-  narrowField: { fontSize: 17 },
 });

@@ -1,0 +1,55 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from './driver';
+import { TOURS } from './tour';
+
+/** Runs in the page: text that leaves the screen or is a bare key, and targets under 48 px. */
+function layoutFaults() {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
+    );
+  const texts = shown('[dir="auto"]');
+  const clipped = texts.filter((text) => {
+    const { left, right } = text.getBoundingClientRect();
+    return left < 0 || right > innerWidth;
+  });
+  const untranslated = texts.filter(({ textContent }) => /{{|^[a-z]+(\.\w+)+$/.test(textContent));
+  const small = shown('button, input, [role="switch"], [role="radio"], [role="tab"]').filter(
+    (target) => {
+      const { width, height } = target.getBoundingClientRect();
+      return Math.min(width, height) < 47.5;
+    },
+  );
+  return [...clipped, ...untranslated, ...small].map(
+    (element) => element.ariaLabel ?? element.textContent,
+  );
+}
+
+for (const [locale, width, height] of [
+  ['ro-RO', 320, 568],
+  ['en-GB', 390, 844],
+  ['ro-RO', 768, 1024],
+]) {
+  test.describe(`${locale} at ${width} px`, () => {
+    test.use({ locale, viewport: { width, height } });
+
+    for (const [role, tour] of Object.entries(TOURS)) {
+      test(`every screen of a ${role} fits and passes axe`, async ({ app, page }) => {
+        test.slow();
+        await tour(app, async (name, ...taps) => {
+          await app.tap(...taps);
+          // Contrast is judged once a dialog has faded in.
+          await page.waitForFunction(
+            () => !document.querySelector('[role="dialog"][style*="opacity: 0"]'),
+          );
+          const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+          const serious = violations
+            .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+            .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+          await page.screenshot({ path: `test-results/screens/${width}-${role}-${name}.png` });
+          expect.soft([...serious, ...(await page.evaluate(layoutFaults))], name).toEqual([]);
+        });
+      });
+    }
+  });
+}

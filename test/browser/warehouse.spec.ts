@@ -1,0 +1,127 @@
+import { storedRows } from '../../dev/sampleUse';
+import { expect, test } from './driver';
+
+test('the VAT rate is asked once, before the first price, with nothing preselected', async ({
+  app,
+  page,
+}) => {
+  await app.start('warehouse');
+  await app.tap('tab-calculator');
+  await app.add('wall-20', '100');
+  await app.tap('unit-price');
+  await expect(page.getByRole('radio', { checked: false })).toHaveText([
+    '21% (standard rate)',
+    '19%',
+  ]);
+  await app.id('vat-other').fill('0,21');
+  await expect(app.id('field-error')).toHaveText('Enter a percentage: 21 for 21%.');
+  await app.tap('vat-21');
+  await app.id('override').fill('5');
+  await app.tap('confirm');
+  await expect(app.id('grand-total')).toHaveText('605.00 RON');
+
+  await app.tap('unit-price', 'clear-override', 'set-price');
+  await expect(app.id('price-wall-20')).toBeFocused();
+  await app.id('price-wall-20').fill('10000');
+  await expect(app.id('prices-of-wall-20')).toContainText(/not set.*Enter at most 9,999\.99/);
+});
+
+test('a price typed per pallet never becomes a price per piece', async ({ app }) => {
+  await app.start('warehouse');
+  await app.setPrices({ 'price-wall-20': '5', 'pallet-price-wall-20': '290' });
+  await app.add('wall-20', '2', 'pallet');
+  await app.tap('unit-price');
+  await app.id('override').fill('280');
+  await app.tap('confirm');
+  await expect(app.id('unit-price')).toContainText('280.00 RON per pallet');
+  await app.choose(app.id('unit'), 'pc');
+  await expect(app.id('line-value')).toHaveText('10.00 RON');
+  await app.tap('toast-action');
+  await expect(app.id('line-value')).toHaveText('560.00 RON');
+});
+
+test("an interrupted clerk loses nothing, and a reopened order offers today's prices", async ({
+  app,
+}) => {
+  await app.start('warehouse');
+  await app.setPrices({ 'price-wall-20': '5' });
+  await app.add('wall-20', '100');
+  await app.saveAs('Site A');
+  await app.tap('calculator-menu', 'new-calculation');
+  await app.setPrices({ 'price-wall-20': '6' });
+  await app.add('wall-20', '10');
+
+  await app.tap('tab-orders', 'order', 'confirm');
+  await expect(app.id('field-error')).toHaveText('Enter a client label.');
+  await app.id('client-label').fill('x'.repeat(81));
+  await expect(app.id('field-error')).toContainText('at most 80');
+  await app.id('client-label').fill('Site B');
+  await app.tap('confirm');
+  await expect(app.id('open-order')).toContainText(/Site A.*Up to date/);
+  await expect(app.id('grand-total')).toHaveText('595.00 RON');
+
+  await app.tap('update-prices');
+  await expect(app.id('open-order')).toContainText('Unsaved changes');
+  await app.tap('save-order');
+  await app.restart();
+  await expect(app.id('order')).toContainText([/Site B71\.40 RON/, /Site A714\.00 RON/]);
+});
+
+test('orders are searched, filtered, moved through their statuses, renamed and deleted', async ({
+  app,
+}) => {
+  await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 3 }));
+  await app.id('order-search').fill(' SANTIER timisoara');
+  await expect(app.id('order')).toHaveCount(1);
+  await app.tap('order-status');
+  await expect(app.id(/^option-/)).toHaveText(['Quoted', 'Cancelled']);
+  await app.tap('option-cancelled', 'toast-action');
+  await app.choose(app.id('order-status'), 'quoted');
+  await app.id('order-search').clear();
+  await app.choose(app.id('status-filter'), 'quoted');
+  await expect(app.id('order')).toHaveCount(1);
+
+  await app.tap('order-menu', 'rename-order');
+  await app.id('client-label').fill('Bl. 4/A');
+  await app.tap('confirm', 'order-menu', 'delete-order');
+  await expect(app.text('“Bl. 4/A”')).toBeVisible();
+  await app.tap('confirm');
+  await expect(app.text('No order matches')).toBeVisible();
+  await app.restart();
+  await expect(app.id('order')).toHaveCount(2);
+});
+
+test('the 501st order is refused with the reason', async ({ app }) => {
+  await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 500 }));
+  await app.tap('tab-calculator', 'calculator-menu', 'save-copy', 'confirm');
+  await expect(app.id('refusal')).toContainText('at most 500 orders');
+});
+
+test('a customer sees no price or order, and switching back finds them all', async ({
+  app,
+  page,
+}) => {
+  await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 1 }));
+  await app.tap('tab-calculator', 'open-summary');
+  await expect(app.id('summary')).toContainText('RON');
+  await expect(page.getByTestId(/whatsapp|^call$|open-shipping/)).toHaveCount(0);
+
+  await app.tap('back', 'tab-settings', 'change-role');
+  for (const tap of [
+    'role-customer',
+    'open-pallets',
+    'back',
+    'open-summary',
+    'back',
+    'tab-settings',
+    'tab-catalog',
+    'catalog-wall-20',
+  ]) {
+    await app.tap(tap);
+    await expect(page.locator('body')).not.toContainText(
+      /RON|VAT|[Pp]rice|Order|Șantier|Depozitul/,
+    );
+  }
+  await app.tap('back', 'tab-settings', 'change-role', 'role-warehouse');
+  await expect(app.id('order')).toContainText(/Șantier.*70\.03 RON/);
+});
