@@ -92,6 +92,7 @@ export function blockPortrait(product: Product): string {
 
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${FRAME.width}" height="${FRAME.height}"
       fill="none" stroke-linecap="round" stroke-linejoin="round">
+    ${gradient('depth', 'x2="0" y2="1"', 'rgba(28,25,23,0.05)', 'rgba(28,25,23,0.7)')}
     <g transform="translate(${FRAME.width / 2} ${FRAME.height / 2 - FRAME.margin / 3}) scale(${scale})
         translate(${-(left.x + right.x) / 2} ${-(near.y + heightMm) / 2})">
       ${shadow(11, 0.2, 30)}${shadow(3, 0.45, 2)}

@@ -12,7 +12,7 @@ interface Mould {
 }
 
 const MOULDS: Record<ProductKind, Mould> = {
-  wall: { cells: 3, twoRowsFromMm: 240, shellMm: 30 },
+  wall: { cells: 2, twoRowsFromMm: 240, shellMm: 36 },
   partition: { cells: 3, twoRowsFromMm: Infinity, shellMm: 28 },
   foundation: { cells: 2, twoRowsFromMm: Infinity, shellMm: 32 },
   pillar: { cells: 1, twoRowsFromMm: Infinity, shellMm: 40 },

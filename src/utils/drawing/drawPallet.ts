@@ -7,7 +7,7 @@ import { drawSolids, type Solid } from './drawSolids';
 import { timberOf } from './timber';
 import { CONCRETE, type Tint } from './tints';
 
-const LINE_MM = 7;
+const LINE_MM = 8;
 
 type TintOf = (product: Product) => Tint;
 

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import type { Rect } from '../pallets/rect';
 import type { Drawing, DrawingPath, Point } from './drawing';
 import { overlaps, patchOf, project, tight, trace, uncover, type Patch } from './patch';
@@ -87,7 +88,11 @@ function frameOf(outlines: readonly Patch[], margin: number): { origin: Point; e
  * right. Each face is cut down to what the eye sees instead, which also leaves one path a colour.
  */
 export function drawSolids(solids: readonly Solid[], lineMm: number): Drawing {
-  const shapes = solids.map((solid) => ({ solid, outline: outlineOf(solid) }));
+  // Tall solids first: they hide the most, and leave the fewest fragments for the others to cut.
+  const shapes = sortBy(solids, ({ bottom, top }) => bottom - top).map((solid) => ({
+    solid,
+    outline: outlineOf(solid),
+  }));
   const byTint = new Map<Tint, Surfaces>();
   for (const { solid, outline } of shapes) {
     const covers = shapes

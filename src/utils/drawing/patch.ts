@@ -65,6 +65,21 @@ export function overlaps(patch: Patch, cover: Patch): boolean {
   );
 }
 
+/** Slices off what sticks out past each of the cover's six sides. */
+function outside(patch: Patch, cover: Patch): Patch[] {
+  const pieces: Patch[] = [];
+  let p = patch;
+  if (p.c0 < cover.c0) pieces.push(tight(p.a0, p.a1, p.b0, p.b1, p.c0, cover.c0));
+  if (p.c1 > cover.c1) pieces.push(tight(p.a0, p.a1, p.b0, p.b1, cover.c1, p.c1));
+  p = tight(p.a0, p.a1, p.b0, p.b1, Math.max(p.c0, cover.c0), Math.min(p.c1, cover.c1));
+  if (p.a0 < cover.a0) pieces.push(tight(p.a0, cover.a0, p.b0, p.b1, p.c0, p.c1));
+  if (p.a1 > cover.a1) pieces.push(tight(cover.a1, p.a1, p.b0, p.b1, p.c0, p.c1));
+  p = tight(Math.max(p.a0, cover.a0), Math.min(p.a1, cover.a1), p.b0, p.b1, p.c0, p.c1);
+  if (p.b0 < cover.b0) pieces.push(tight(p.a0, p.a1, p.b0, cover.b0, p.c0, p.c1));
+  if (p.b1 > cover.b1) pieces.push(tight(p.a0, p.a1, cover.b1, p.b1, p.c0, p.c1));
+  return pieces;
+}
+
 /** Adds to `visible` the pieces of the patch that lie outside all of the covers. */
 export function uncover(patch: Patch, covers: readonly Patch[], visible: Patch[], start = 0): void {
   let next = start;
@@ -74,18 +89,7 @@ export function uncover(patch: Patch, covers: readonly Patch[], visible: Patch[]
     visible.push(patch);
     return;
   }
-
-  // Slice off what sticks out past each of the cover's six sides.
-  const keep = (piece: Patch): void => uncover(piece, covers, visible, next);
-  let p = patch;
-  if (p.c0 < cover.c0) keep(tight(p.a0, p.a1, p.b0, p.b1, p.c0, cover.c0));
-  if (p.c1 > cover.c1) keep(tight(p.a0, p.a1, p.b0, p.b1, cover.c1, p.c1));
-  p = tight(p.a0, p.a1, p.b0, p.b1, Math.max(p.c0, cover.c0), Math.min(p.c1, cover.c1));
-  if (p.a0 < cover.a0) keep(tight(p.a0, cover.a0, p.b0, p.b1, p.c0, p.c1));
-  if (p.a1 > cover.a1) keep(tight(cover.a1, p.a1, p.b0, p.b1, p.c0, p.c1));
-  p = tight(Math.max(p.a0, cover.a0), Math.min(p.a1, cover.a1), p.b0, p.b1, p.c0, p.c1);
-  if (p.b0 < cover.b0) keep(tight(p.a0, p.a1, p.b0, cover.b0, p.c0, p.c1));
-  if (p.b1 > cover.b1) keep(tight(p.a0, p.a1, cover.b1, p.b1, p.c0, p.c1));
+  for (const piece of outside(patch, cover)) uncover(piece, covers, visible, next);
 }
 
 function rounded(a: number, b: number): Point {

@@ -16,7 +16,7 @@ export interface Tint {
 /** Concrete first. The next few differ in lightness too, for readers who confuse hues. */
 const SWATCHES = [
   '#B9B5AD',
-  '#E3B94F',
+  '#DDB964',
   '#5E93C5',
   '#CF6F4E',
   '#6FAE7C',
@@ -49,9 +49,9 @@ function tintFrom(swatch: string): Tint {
     top: shade(swatch, 0.45),
     left: swatch,
     right: shade(swatch, -0.18),
-    cavity: shade(swatch, -0.56),
-    cavityWall: shade(swatch, -0.38),
-    line: shade(swatch, -0.52),
+    cavity: shade(swatch, -0.48),
+    cavityWall: shade(swatch, -0.3),
+    line: shade(swatch, -0.58),
   };
 }
 

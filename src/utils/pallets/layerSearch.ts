@@ -4,7 +4,7 @@ import { gridCount, layerBound } from './layerBound';
 import { turned, type Rect } from './rect';
 
 /** Ends a hopeless search among tiny blocks. It counts cuts, so that every device agrees. */
-const MAX_CUTS = 1_500_000;
+const MAX_CUTS = 400_000;
 /** How many times cuts nest. */
 const MAX_DEPTH = 4;
 

@@ -1,31 +1,17 @@
+import maxBy from 'lodash/maxBy';
 import { DECKS, type Footprint, type PalletSize } from '../catalog/pallet';
 import type { Product } from '../catalog/product';
-import { topOf, type PlacedBlock } from './load';
 import { deckWithOverhang, requireLayer } from './productLayer';
-import { areaOf, overlapArea, turned, type Rect } from './rect';
-
-const MIN_SUPPORT_PERCENT = 80;
+import { turned, type Rect } from './rect';
+import { isSupported, obstacleAt } from './support';
 
 /** One height of a pallet that is being loaded. */
 export interface Level {
   size: PalletSize;
-  /** The deck, or the blocks whose tops are at this height. */
+  /** The deck, or the firm parts of the tops at this height. */
   supports: readonly Rect[];
   /** Whatever reaches higher: a block is lowered from above, never slid under another. */
   obstacles: readonly Rect[];
-}
-
-export function levelAt(size: PalletSize, blocks: readonly PlacedBlock[], z: number): Level {
-  const supports =
-    z === 0 ? [deckWithOverhang(size)] : blocks.filter((block) => topOf(block) === z);
-  return { size, supports, obstacles: blocks.filter((block) => topOf(block) > z) };
-}
-
-function accepts({ supports, obstacles }: Level, place: Rect): boolean {
-  for (const obstacle of obstacles) if (overlapArea(obstacle, place) > 0) return false;
-  let supported = 0;
-  for (const support of supports) supported += overlapArea(support, place);
-  return supported * 100 >= areaOf(place) * MIN_SUPPORT_PERCENT;
 }
 
 /** The places of the maker's own pattern that the level accepts, mirrored if that gives more. */
@@ -41,7 +27,7 @@ export function patternPlaces(level: Level, product: Product, wanted: number): R
         lengthMm,
         widthMm,
       }))
-      .filter((place) => accepts(level, place));
+      .filter((place) => !obstacleAt(place, level.obstacles) && isSupported(place, level.supports));
     if (places.length > best.length) best = places;
   }
   return best.slice(0, wanted);
@@ -67,41 +53,71 @@ function inRow(rects: readonly Rect[], y: number, widthMm: number): Rect[] {
   return rects.filter((rect) => rect.y < y + widthMm && y < rect.y + rect.widthMm);
 }
 
-/** Fills rows from the back, first with blocks turned one way and then the other. */
-function sweep(level: Level, limits: Rect, first: Footprint, wanted: number): Rect[] {
+/** Fills the row at `y` from the left. */
+function fillRow(level: Level, limits: Rect, { lengthMm, widthMm }: Footprint, y: number): Rect[] {
+  const row = {
+    size: level.size,
+    supports: inRow(level.supports, y, widthMm),
+    obstacles: inRow(level.obstacles, y, widthMm),
+  };
   const places: Rect[] = [];
-  const { size, supports } = level;
-  const filling = { size, supports, obstacles: [...level.obstacles] };
-  for (const { lengthMm, widthMm } of [first, turned(first)]) {
-    let y = nextStop(filling, 'y', widthMm, -Infinity);
-    for (; y + widthMm <= limits.y + limits.widthMm; y = nextStop(filling, 'y', widthMm, y)) {
-      const row = {
-        size,
-        supports: inRow(supports, y, widthMm),
-        obstacles: inRow(filling.obstacles, y, widthMm),
-      };
-      let x = nextStop(row, 'x', lengthMm, -Infinity);
-      for (; x + lengthMm <= limits.x + limits.lengthMm; x = nextStop(row, 'x', lengthMm, x)) {
-        const place = { x, y, lengthMm, widthMm };
-        if (x < limits.x || y < limits.y || !accepts(row, place)) continue;
-        if (places.push(place) === wanted) return places;
-        row.obstacles.push(place);
-        filling.obstacles.push(place);
-      }
+  let x = nextStop(row, 'x', lengthMm, -Infinity);
+  while (x + lengthMm <= limits.x + limits.lengthMm) {
+    const place = { x, y, lengthMm, widthMm };
+    const obstacle = obstacleAt(place, row.obstacles);
+    if (obstacle) {
+      x = obstacle.x + obstacle.lengthMm;
+    } else if (x >= limits.x && isSupported(place, row.supports)) {
+      places.push(place);
+      x += lengthMm;
+    } else {
+      x = nextStop(row, 'x', lengthMm, x);
     }
   }
   return places;
+}
+
+/** Fills rows from the back, with all blocks turned one way. */
+function sweep(
+  level: Level,
+  limits: Rect,
+  way: Footprint,
+  wanted: number,
+  start: Rect[] = [],
+): Rect[] {
+  const places = [...start];
+  const filling = {
+    size: level.size,
+    supports: level.supports,
+    obstacles: [...level.obstacles, ...start],
+  };
+  let y = nextStop(filling, 'y', way.widthMm, -Infinity);
+  while (places.length < wanted && y + way.widthMm <= limits.y + limits.widthMm) {
+    for (const place of y >= limits.y ? fillRow(filling, limits, way, y) : []) {
+      places.push(place);
+      filling.obstacles.push(place);
+    }
+    y = nextStop(filling, 'y', way.widthMm, y);
+  }
+  return places.slice(0, wanted);
 }
 
 /** Room for up to `wanted` blocks: in the maker's pattern, unless more fit outside it. */
 export function freePlaces(level: Level, product: Product, wanted: number): Rect[] {
   const limits = deckWithOverhang(level.size, product.overhangMm);
   const most = Math.min(wanted, requireLayer(product, level.size).length);
-  let best = patternPlaces(level, product, most);
-  for (const first of [product, turned(product)]) {
-    if (best.length === most) break;
-    const places = sweep(level, limits, first, most);
-    if (places.length > best.length) best = places;
+  const pattern = patternPlaces(level, product, most);
+  if (pattern.length === most) return pattern;
+
+  const along = sweep(level, limits, product, most);
+  const fills = [pattern, along];
+  if (along.length < most && product.lengthMm !== product.widthMm) {
+    const across = sweep(level, limits, turned(product), most);
+    fills.push(across);
+    if (along.length > 0 && across.length > 0 && across.length < most) {
+      fills.push(sweep(level, limits, turned(product), most, along));
+      fills.push(sweep(level, limits, product, most, across));
+    }
   }
-  return best;
+  return maxBy(fills, 'length') ?? [];
 }

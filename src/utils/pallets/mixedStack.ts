@@ -1,73 +1,108 @@
 import sortBy from 'lodash/sortBy';
-import { DECKS } from '../catalog/pallet';
+import sortedIndexBy from 'lodash/sortedIndexBy';
 import { packingOf, type Product } from '../catalog/product';
 import { headroomMm, milligrams, type EmptyPallet } from './capacity';
-import { freePlaces, levelAt, patternPlaces } from './level';
-import { placed, type Lot, type PalletLoad, type PlacedBlock } from './load';
+import { freePlaces, patternPlaces, type Level } from './level';
+import { placed, topOf, type Lot, type PalletLoad, type PlacedBlock } from './load';
+import { deckWithOverhang } from './productLayer';
 import { areaOf, type Rect } from './rect';
+import { firmPart, mostOn } from './support';
+
+/** The deck, or all the tops at one height. */
+interface Surface {
+  z: number;
+  supports: Rect[];
+  /** About how much of it carries nothing yet. */
+  bareArea: number;
+}
 
 /** One pallet being loaded with several products, within its weight and height. */
 export class MixedStack {
+  /** The blocks that are not part of a whole layer. */
+  oddPieces = 0;
   private readonly blocks: PlacedBlock[] = [];
-  /** For each height that blocks can stand at, about how much of its surface is still bare. */
-  private readonly bareArea = new Map<number, number>();
+  /** Lowest first. A whole layer closes those under it, or thin towers would grow up its sides. */
+  private surfaces: Surface[];
   private spareWeight: number;
 
   constructor(private readonly on: EmptyPallet) {
+    const deck = deckWithOverhang(on.size);
+    this.surfaces = [{ z: 0, supports: [deck], bareArea: areaOf(deck) }];
     this.spareWeight = milligrams(on.pallet.safeLoadKg);
-    this.bareArea.set(0, areaOf(DECKS[on.size]));
   }
 
   /** Lays whole layers on the top, while they fit. Returns what is left of the lot. */
   addLayers({ product, pieces }: Lot): Lot {
     const { perLayer } = packingOf(product, this.on.size);
-    const layers = Math.floor(this.bearable(product, pieces) / perLayer);
-    const top = Math.max(...this.bareArea.keys());
-    const fitting = Math.min(layers, Math.floor((headroomMm(this.on) - top) / product.heightMm));
-    if (fitting <= 0) return { product, pieces };
+    const surface = this.surfaces[this.surfaces.length - 1];
+    if (!surface || this.allowance(product, pieces, surface) < perLayer) return { product, pieces };
 
-    const places = patternPlaces(levelAt(this.on.size, this.blocks, top), product, perLayer);
+    const places = patternPlaces(this.levelOf(surface), product, perLayer);
     if (places.length < perLayer) return { product, pieces };
-    for (let layer = 0; layer < fitting; layer++) {
-      this.put(product, places, top + layer * product.heightMm);
-    }
-    return { product, pieces: pieces - fitting * perLayer };
+    return { product, pieces: pieces - this.raise({ product, pieces }, places, surface) };
   }
 
   /** Sets blocks wherever they can stand, lowest first. Returns what is left of the lot. */
   addLoose({ product, pieces }: Lot): Lot {
     let left = pieces;
-    for (let z = 0; z + product.heightMm <= headroomMm(this.on); z = this.heightAbove(z)) {
-      const wanted = this.bearable(product, left);
-      if (wanted === 0) break;
-      if ((this.bareArea.get(z) ?? 0) < areaOf(product) / 2) continue;
-      const places = freePlaces(levelAt(this.on.size, this.blocks, z), product, wanted);
-      this.put(product, places, z);
-      left -= places.length;
+    for (let surface = this.surfaces[0]; surface && left > 0; surface = this.above(surface.z)) {
+      const wanted = this.allowance(product, left, surface);
+      const places = wanted > 0 ? freePlaces(this.levelOf(surface), product, wanted) : [];
+      if (places.length > 0) left -= this.raise({ product, pieces: left }, places, surface);
     }
     return { product, pieces: left };
   }
 
   toLoad(): PalletLoad {
-    const { size, pallet } = this.on;
-    return { size, pallet, blocks: sortBy(this.blocks, 'z') };
+    return { size: this.on.size, pallet: this.on.pallet, blocks: sortBy(this.blocks, 'z') };
+  }
+
+  private above(z: number): Surface | undefined {
+    return this.surfaces.find((surface) => surface.z > z);
+  }
+
+  private levelOf({ z, supports }: Surface): Level {
+    return {
+      size: this.on.size,
+      supports,
+      obstacles: this.blocks.filter((block) => topOf(block) > z),
+    };
   }
 
   private bearable(product: Product, pieces: number): number {
     return Math.min(pieces, Math.floor(this.spareWeight / milligrams(product.weightKg)));
   }
 
-  private heightAbove(z: number): number {
-    return Math.min(...Array.from(this.bareArea.keys()).filter((height) => height > z));
+  /** The most pieces that height, weight and area leave room for on a surface. */
+  private allowance(product: Product, pieces: number, { z, bareArea }: Surface): number {
+    if (z + product.heightMm > headroomMm(this.on)) return 0;
+    return Math.min(this.bearable(product, pieces), mostOn(bareArea, product));
   }
 
-  private put(product: Product, places: readonly Rect[], z: number): void {
-    if (places.length === 0) return;
-    const area = places.length * areaOf(product);
-    const top = z + product.heightMm;
-    for (const place of places) this.blocks.push(placed(product, place, z));
-    this.bareArea.set(z, (this.bareArea.get(z) ?? 0) - area);
-    this.bareArea.set(top, (this.bareArea.get(top) ?? 0) + area);
-    this.spareWeight -= places.length * milligrams(product.weightKg);
+  /** Builds equal columns on the places, until they come level with other tops. Returns the pieces used. */
+  private raise({ product, pieces }: Lot, places: readonly Rect[], from: Surface): number {
+    const most = this.bearable(product, pieces);
+    let z = from.z;
+    let used = 0;
+    let met: Surface | undefined;
+    while (!met && used + places.length <= most && z + product.heightMm <= headroomMm(this.on)) {
+      for (const place of places) this.blocks.push(placed(product, place, z));
+      used += places.length;
+      z += product.heightMm;
+      met = this.surfaces.find((surface) => surface.z === z);
+    }
+    this.spareWeight -= used * milligrams(product.weightKg);
+
+    const top = met ?? { z, supports: [], bareArea: 0 };
+    if (!met) this.surfaces.splice(sortedIndexBy(this.surfaces, top, 'z'), 0, top);
+    top.supports.push(...places.map((place) => firmPart(place, from.supports)));
+    top.bareArea += places.length * areaOf(product);
+    from.bareArea -= places.length * areaOf(product);
+    if (places.length === packingOf(product, this.on.size).perLayer) {
+      this.surfaces = this.surfaces.slice(this.surfaces.indexOf(top));
+    } else {
+      this.oddPieces += used;
+    }
+    return used;
   }
 }

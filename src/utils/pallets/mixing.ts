@@ -1,18 +1,20 @@
+import compact from 'lodash/compact';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import { palletsFilled, type EmptyPallet } from './capacity';
 import { loadHeightMm, loadSteps, mergeLots, stackPallet, type Lot, type PalletLoad } from './load';
 import type { MixedStack } from './mixedStack';
-import { follow, recipesFor, type Recipe } from './recipes';
+import { loadAll, loadMost, recipesFor, type Recipe } from './recipes';
 
 /** Bounds the search in a long order. It counts trial pallets, so that every device agrees. */
-const MAX_TRIALS = 70;
-/** When stackings are compared, one more loading step counts as this much more height. */
-const STEP_AS_MM = 40;
+const MAX_TRIALS = 80;
+/** When stackings are compared, a loading step and an odd block each count as so much height. */
+const STEP_AS_MM = 80;
+const ODD_BLOCK_AS_MM = 25;
 
 /** What goes on one pallet. A mix comes with a stack, as the proof that it fits. */
 export interface Batch {
-  lots: Lot[];
+  lots: readonly Lot[];
   stack?: MixedStack;
 }
 
@@ -61,7 +63,11 @@ class Mixer {
     if (recipe.lots.length === 0) return [];
     if (palletsFilled(recipe.lots, this.on) > pallets) return null;
     this.trialsLeft--;
-    const { stack, loaded, left } = follow(recipe, this.on);
+    if (pallets === 1) {
+      const stack = loadAll(recipe, this.on);
+      return stack && [{ lots: recipe.lots, stack }];
+    }
+    const { stack, loaded, left } = loadMost(recipe, this.on);
     const rest = this.fill({ ...recipe, lots: left }, pallets - 1);
     return rest && [{ lots: loaded, stack }, ...rest];
   }
@@ -77,18 +83,20 @@ export function onOnePallet(lots: readonly Lot[], on: EmptyPallet): Batch | unde
   return new Mixer(on).restack(lots, 1)?.[0];
 }
 
-/** One product is stacked the maker's way. A mix takes the lowest and simplest stack that holds it. */
+function untidiness(stack: MixedStack): number {
+  const load = stack.toLoad();
+  return (
+    loadHeightMm(load) + STEP_AS_MM * loadSteps(load).length + ODD_BLOCK_AS_MM * stack.oddPieces
+  );
+}
+
+/** One product is stacked the maker's way, and a mix in the tidiest way that holds it. */
 export function neatestLoad({ lots, stack }: Batch, on: EmptyPallet): PalletLoad {
   const [only] = lots;
   if (only && lots.length === 1) return stackPallet(only.product, on.size, on.pallet, only.pieces);
 
-  const loads = recipesFor(lots, on.size)
-    .map((recipe) => follow(recipe, on))
-    .filter(({ left }) => left.length === 0)
-    .map((attempt) => attempt.stack)
-    .concat(stack ?? [])
-    .map((each) => each.toLoad());
-  const neatest = minBy(loads, (load) => loadHeightMm(load) + STEP_AS_MM * loadSteps(load).length);
+  const stacks = recipesFor(lots, on.size).map((recipe) => loadAll(recipe, on));
+  const neatest = minBy(compact([...stacks, stack]), untidiness);
   if (!neatest) throw new Error('A mixed batch has no stack');
-  return neatest;
+  return neatest.toLoad();
 }

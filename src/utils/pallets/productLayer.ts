@@ -1,8 +1,10 @@
 import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
 import { DECKS, type PalletSize } from '../catalog/pallet';
 import { packingOf, type Product } from '../catalog/product';
 import { layerPattern } from './layerPattern';
 import { centredOn, type Rect } from './rect';
+import { isSupported } from './support';
 
 /** The deck with a margin round it, in the deck's coordinates. */
 export function deckWithOverhang(size: PalletSize, overhangMm = 0): Rect {
@@ -14,12 +16,27 @@ export function deckWithOverhang(size: PalletSize, overhangMm = 0): Rect {
   };
 }
 
+/** Uses as little of the overhang as it can, and only while each block stays supported. */
 function findLayer(product: Product, size: PalletSize): readonly Rect[] | null {
   const { perLayer } = packingOf(product, size);
-  const within = (overhangMm: number): Rect[] | null =>
-    layerPattern(deckWithOverhang(size, overhangMm), product, perLayer);
-  const layer = within(0) ?? (product.overhangMm ? within(product.overhangMm) : null);
-  return layer && centredOn(DECKS[size], layer).sort((a, b) => a.y - b.y || a.x - b.x);
+  const within = (overhangMm: number): Rect[] | null => {
+    const pattern = layerPattern(deckWithOverhang(size, overhangMm), product, perLayer);
+    return pattern && centredOn(DECKS[size], pattern);
+  };
+  const leastOverhanging = (limitMm: number): Rect[] | null => {
+    let layer = within(limitMm);
+    for (let tooLittle = 0, enough = limitMm; layer && enough - tooLittle > 1;) {
+      const middle = Math.floor((tooLittle + enough) / 2);
+      const tighter = within(middle);
+      if (tighter) [layer, enough] = [tighter, middle];
+      else tooLittle = middle;
+    }
+    return layer;
+  };
+
+  const layer = within(0) ?? (product.overhangMm ? leastOverhanging(product.overhangMm) : null);
+  const deck = [deckWithOverhang(size)];
+  return layer?.every((rect) => isSupported(rect, deck)) ? sortBy(layer, 'y', 'x') : null;
 }
 
 /**

@@ -51,12 +51,25 @@ export interface Attempt {
   left: Lot[];
 }
 
-/** Loads as much as one pallet takes. */
-export function follow({ lots, layersFirst }: Recipe, on: EmptyPallet): Attempt {
+function begin(
+  { lots, layersFirst }: Recipe,
+  on: EmptyPallet,
+): { stack: MixedStack; odd: readonly Lot[] } {
   const stack = new MixedStack(on);
-  const odd = layersFirst ? lots.map((lot) => stack.addLayers(lot)) : lots;
+  return { stack, odd: layersFirst ? lots.map((lot) => stack.addLayers(lot)) : lots };
+}
+
+/** Loads everything on one pallet, or gives up at the first block that finds no room. */
+export function loadAll(recipe: Recipe, on: EmptyPallet): MixedStack | null {
+  const { stack, odd } = begin(recipe, on);
+  return odd.some((lot) => hasPieces(stack.addLoose(lot))) ? null : stack;
+}
+
+/** Loads as much as one pallet takes. */
+export function loadMost(recipe: Recipe, on: EmptyPallet): Attempt {
+  const { stack, odd } = begin(recipe, on);
   const left = odd.map((lot) => stack.addLoose(lot));
-  const loaded = lots.map(({ product, pieces }, index) => ({
+  const loaded = recipe.lots.map(({ product, pieces }, index) => ({
     product,
     pieces: pieces - (left[index]?.pieces ?? 0),
   }));

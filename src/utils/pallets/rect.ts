@@ -40,9 +40,3 @@ export function centredOn(deck: Footprint, rects: readonly Rect[]): Rect[] {
   const byY = (deck.widthMm - bounds.widthMm) / 2 - bounds.y;
   return rects.map((rect) => moved(rect, byX, byY));
 }
-
-export function overlapArea(a: Rect, b: Rect): number {
-  const along = Math.min(a.x + a.lengthMm, b.x + b.lengthMm) - Math.max(a.x, b.x);
-  if (along <= 0) return 0;
-  return along * Math.max(0, Math.min(a.y + a.widthMm, b.y + b.widthMm) - Math.max(a.y, b.y));
-}

@@ -42,14 +42,20 @@ function holds({ lots }: Batch, pool: Pool): boolean {
 function releaseFullest(pool: Pool, batches: Batch[], on: EmptyPallet): void {
   for (const fullest of pool.parts.slice(0, fullPallets(pool))) {
     const topUp = { product: pool.product, pieces: pool.perPallet - fullest.pieces };
+    const loose = loosePieces(pool) + topUp.pieces;
     const batch = batches.find((each) => holds(each, pool));
-    if (!batch || loosePieces(pool) + topUp.pieces > pool.perPallet) return;
+    if (!batch) return;
+
     const lots = mergeLots([...batch.lots, topUp]);
-    const becomesFull = loosePieces(pool) + topUp.pieces === pool.perPallet;
-    if (becomesFull && (lots.length > 1 || lots[0]?.pieces !== pool.perPallet)) return;
-    const larger = lots.length === 1 ? { lots } : onOnePallet(lots, on);
-    if (!larger) return;
-    batches.splice(batches.indexOf(batch), 1, ...(becomesFull ? [] : [larger]));
+    const isAlone = sumBy(lots, 'pieces') === loose && lots.length === 1;
+    if (isAlone && loose === pool.perPallet) {
+      // The batch has become one of the pool's full pallets.
+      batches.splice(batches.indexOf(batch), 1);
+    } else {
+      const larger = loose < pool.perPallet && (isAlone ? { lots } : onOnePallet(lots, on));
+      if (!larger) return;
+      batches[batches.indexOf(batch)] = larger;
+    }
     pool.parts.shift();
   }
 }
