@@ -109,14 +109,16 @@ export function freePlaces(level: Level, product: Product, wanted: number): Rect
   const pattern = patternPlaces(level, product, most);
   if (pattern.length === most) return pattern;
 
-  const along = sweep(level, limits, product, most);
+  const lengthwise = { lengthMm: product.lengthMm, widthMm: product.widthMm };
+  const crosswise = turned(product);
+  const along = sweep(level, limits, lengthwise, most);
   const fills = [pattern, along];
   if (along.length < most && product.lengthMm !== product.widthMm) {
-    const across = sweep(level, limits, turned(product), most);
+    const across = sweep(level, limits, crosswise, most);
     fills.push(across);
     if (along.length > 0 && across.length > 0 && across.length < most) {
-      fills.push(sweep(level, limits, turned(product), most, along));
-      fills.push(sweep(level, limits, product, most, across));
+      fills.push(sweep(level, limits, crosswise, most, along));
+      fills.push(sweep(level, limits, lengthwise, most, across));
     }
   }
   return maxBy(fills, 'length') ?? [];

@@ -6,8 +6,10 @@ import { loadHeightMm, loadSteps, mergeLots, stackPallet, type Lot, type PalletL
 import type { MixedStack } from './mixedStack';
 import { loadAll, loadMost, recipesFor, type Recipe } from './recipes';
 
-/** Bounds the search in a long order. It counts trial pallets, so that every device agrees. */
-const MAX_TRIALS = 80;
+/** Shared out among an order's lots, so that a long order is searched less widely, not for longer. */
+const TRIES_PER_ORDER = 80;
+/** Splitting lots may load this many trial pallets for each try. */
+const SQUEEZE_TRIALS_PER_TRY = 5;
 /** When stackings are compared, a loading step and an odd block each count as so much height. */
 const STEP_AS_MM = 80;
 const ODD_BLOCK_AS_MM = 25;
@@ -18,71 +20,6 @@ export interface Batch {
   stack?: MixedStack;
 }
 
-class Mixer {
-  private trialsLeft = MAX_TRIALS;
-
-  constructor(private readonly on: EmptyPallet) {}
-
-  /** Restacks the lots on at most `pallets` pallets. Once the trials run out, it tries one recipe. */
-  restack(lots: readonly Lot[], pallets: number): Batch[] | null {
-    if (palletsFilled(lots, this.on) > pallets) return null;
-    for (const recipe of recipesFor(mergeLots(lots), this.on.size)) {
-      const batches = this.fill(recipe, pallets);
-      if (batches || this.trialsLeft <= 0) return batches;
-    }
-    return null;
-  }
-
-  /** Adds each lot, largest first, to the first pallet that can take the whole of it. */
-  combine(lots: readonly Lot[]): Batch[] {
-    const batches: Batch[] = [];
-    for (const lot of sortBy(lots, (each) => -palletsFilled([each], this.on))) {
-      const isPlaced = batches.some((batch, index) => {
-        const joined = this.restack([...batch.lots, lot], 1);
-        return joined && batches.splice(index, 1, ...joined);
-      });
-      if (!isPlaced) batches.push({ lots: [lot] });
-    }
-    return batches;
-  }
-
-  /** Splits lots only to save a pallet, and then among as few of the emptiest pallets as it can. */
-  squeeze(batches: Batch[]): Batch[] {
-    const emptiest = sortBy(batches, ({ lots }) => palletsFilled(lots, this.on));
-    for (let count = 2; count <= emptiest.length; count++) {
-      const fewer = this.restack(
-        emptiest.slice(0, count).flatMap(({ lots }) => lots),
-        count - 1,
-      );
-      if (fewer) return this.squeeze([...emptiest.slice(count), ...fewer]);
-    }
-    return batches;
-  }
-
-  private fill(recipe: Recipe, pallets: number): Batch[] | null {
-    if (recipe.lots.length === 0) return [];
-    if (palletsFilled(recipe.lots, this.on) > pallets) return null;
-    this.trialsLeft--;
-    if (pallets === 1) {
-      const stack = loadAll(recipe, this.on);
-      return stack && [{ lots: recipe.lots, stack }];
-    }
-    const { stack, loaded, left } = loadMost(recipe, this.on);
-    const rest = this.fill({ ...recipe, lots: left }, pallets - 1);
-    return rest && [{ lots: loaded, stack }, ...rest];
-  }
-}
-
-/** Puts lots, each less than a pallet of a different product, on as few pallets as it can. */
-export function mix(lots: readonly Lot[], on: EmptyPallet): Batch[] {
-  const whole = new Mixer(on).combine(lots);
-  return new Mixer(on).squeeze(whole);
-}
-
-export function onOnePallet(lots: readonly Lot[], on: EmptyPallet): Batch | undefined {
-  return new Mixer(on).restack(lots, 1)?.[0];
-}
-
 function untidiness(stack: MixedStack): number {
   const load = stack.toLoad();
   return (
@@ -90,13 +27,92 @@ function untidiness(stack: MixedStack): number {
   );
 }
 
-/** One product is stacked the maker's way, and a mix in the tidiest way that holds it. */
-export function neatestLoad({ lots, stack }: Batch, on: EmptyPallet): PalletLoad {
-  const [only] = lots;
-  if (only && lots.length === 1) return stackPallet(only.product, on.size, on.pallet, only.pieces);
+/** Mixes loose blocks on one size of pallet. It counts its trials, so that every device agrees. */
+export class Mixer {
+  /** How many recipes to try for a load, and how many pallets for a lot. */
+  private readonly tries: number;
+  private squeezeTrials: number;
 
-  const stacks = recipesFor(lots, on.size).map((recipe) => loadAll(recipe, on));
-  const neatest = minBy(compact([...stacks, stack]), untidiness);
-  if (!neatest) throw new Error('A mixed batch has no stack');
-  return neatest.toLoad();
+  constructor(
+    private readonly on: EmptyPallet,
+    lotsInOrder: number,
+  ) {
+    this.tries = Math.max(2, Math.floor(TRIES_PER_ORDER / lotsInOrder));
+    this.squeezeTrials = SQUEEZE_TRIALS_PER_TRY * this.tries;
+  }
+
+  /** Puts lots, each less than a pallet of a different product, on as few pallets as it can. */
+  mix(lots: readonly Lot[]): Batch[] {
+    const largestFirst = sortBy(lots, (lot) => -palletsFilled([lot], this.on));
+    return this.squeeze(
+      largestFirst.reduce<Batch[]>((batches, lot) => this.combine(batches, lot), []),
+    );
+  }
+
+  onOnePallet(lots: readonly Lot[]): Batch | undefined {
+    return this.restack(lots, 1)?.[0];
+  }
+
+  /** One product is stacked the maker's way, and a mix in the tidiest way that holds it. */
+  neatestLoad({ lots, stack }: Batch): PalletLoad {
+    const [only] = lots;
+    if (only && lots.length === 1) {
+      return stackPallet(only.product, this.on.size, this.on.pallet, only.pieces);
+    }
+    const stacks = this.recipes(lots).map((recipe) => loadAll(recipe, this.on));
+    const neatest = minBy(compact([...stacks, stack]), untidiness);
+    if (!neatest) throw new Error('A mixed batch has no stack');
+    return neatest.toLoad();
+  }
+
+  private recipes(lots: readonly Lot[]): Recipe[] {
+    return recipesFor(mergeLots(lots), this.on.size).slice(0, this.tries);
+  }
+
+  private emptiestFirst(batches: readonly Batch[]): Batch[] {
+    return sortBy(batches, ({ lots }) => palletsFilled(lots, this.on));
+  }
+
+  /** Adds the whole lot to the fullest pallet that can take it, or else to a new one. */
+  private combine(batches: readonly Batch[], lot: Lot): Batch[] {
+    for (const batch of this.emptiestFirst(batches).slice(0, this.tries).reverse()) {
+      const joined = this.onOnePallet([...batch.lots, lot]);
+      if (joined) return batches.map((each) => (each === batch ? joined : each));
+    }
+    return [...batches, { lots: [lot] }];
+  }
+
+  /** Splits lots only to save a pallet, and then among as few of the emptiest pallets as it can. */
+  private squeeze(batches: Batch[]): Batch[] {
+    const emptiest = this.emptiestFirst(batches);
+    for (let count = 2; count <= emptiest.length && this.squeezeTrials > 0; count++) {
+      const lots = emptiest.slice(0, count).flatMap((batch) => batch.lots);
+      const fewer = this.restack(lots, count - 1);
+      if (fewer) return this.squeeze([...emptiest.slice(count), ...fewer]);
+    }
+    return batches;
+  }
+
+  /** Restacks the lots on at most `pallets` pallets. */
+  private restack(lots: readonly Lot[], pallets: number): Batch[] | null {
+    if (palletsFilled(lots, this.on) > pallets) return null;
+    for (const recipe of this.recipes(lots)) {
+      const batches = this.fill(recipe, pallets);
+      if (batches) return batches;
+    }
+    return null;
+  }
+
+  private fill(recipe: Recipe, pallets: number): Batch[] | null {
+    if (recipe.lots.length === 0) return [];
+    if (palletsFilled(recipe.lots, this.on) > pallets) return null;
+    if (pallets === 1) {
+      const stack = loadAll(recipe, this.on);
+      return stack && [{ lots: recipe.lots, stack }];
+    }
+    if (this.squeezeTrials-- <= 0) return null;
+    const { stack, loaded, left } = loadMost(recipe, this.on);
+    const rest = this.fill({ ...recipe, lots: left }, pallets - 1);
+    return rest && [{ lots: loaded, stack }, ...rest];
+  }
 }

@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import { PALLET_SIZES, type PalletSpecs } from '../catalog/pallet';
 import type { EmptyPallet } from './capacity';
 import { loadSteps, mergeLots, stackPallet, type Lot, type PalletLoad } from './load';
-import { mix, neatestLoad, onOnePallet, type Batch } from './mixing';
+import { Mixer, type Batch } from './mixing';
 import { fullPallets, loosePieces, poolsOf, type Pool, type SharingItem } from './pools';
 
 export interface SharedPallet {
@@ -39,7 +39,7 @@ function holds({ lots }: Batch, pool: Pool): boolean {
  * Lets a pool's fullest part pallets stay as they are, while the blocks that would have topped them
  * up can travel with the pool's other loose blocks. The saving is the same, with less to restack.
  */
-function releaseFullest(pool: Pool, batches: Batch[], on: EmptyPallet): void {
+function releaseFullest(pool: Pool, batches: Batch[], mixer: Mixer): void {
   for (const fullest of pool.parts.slice(0, fullPallets(pool))) {
     const topUp = { product: pool.product, pieces: pool.perPallet - fullest.pieces };
     const loose = loosePieces(pool) + topUp.pieces;
@@ -52,7 +52,7 @@ function releaseFullest(pool: Pool, batches: Batch[], on: EmptyPallet): void {
       // The batch has become one of the pool's full pallets.
       batches.splice(batches.indexOf(batch), 1);
     } else {
-      const larger = loose < pool.perPallet && (isAlone ? { lots } : onOnePallet(lots, on));
+      const larger = loose < pool.perPallet && (isAlone ? { lots } : mixer.onOnePallet(lots));
       if (!larger) return;
       batches[batches.indexOf(batch)] = larger;
     }
@@ -85,16 +85,14 @@ function sharedPallet(load: PalletLoad, count: number): SharedPallet {
 }
 
 function planSize(
-  items: readonly SharingItem[],
+  allPools: readonly Pool[],
   on: EmptyPallet,
+  lotsInOrder: number,
 ): Pick<SharingPlan, 'replaced' | 'shared'> {
-  const allPools = poolsOf(items, on.size);
+  const mixer = new Mixer(on, lotsInOrder);
   const loose = allPools.map((pool) => ({ product: pool.product, pieces: loosePieces(pool) }));
-  const batches = mix(
-    loose.filter(({ pieces }) => pieces > 0),
-    on,
-  );
-  for (const pool of allPools) releaseFullest(pool, batches, on);
+  const batches = mixer.mix(loose.filter(({ pieces }) => pieces > 0));
+  for (const pool of allPools) releaseFullest(pool, batches, mixer);
 
   const groups = groupsOf(allPools, batches).filter(savesPallets);
   const pools = groups.flatMap((group) => group.pools);
@@ -108,7 +106,7 @@ function planSize(
     );
   const rest = groups
     .flatMap((group) => group.batches)
-    .map((batch) => sharedPallet(neatestLoad(batch, on), 1));
+    .map((batch) => sharedPallet(mixer.neatestLoad(batch), 1));
   return {
     replaced: pools.flatMap(({ parts }) => parts.map(({ item }) => item)),
     shared: [...full, ...rest],
@@ -117,7 +115,12 @@ function planSize(
 
 /** How the lines' part pallets can be restacked on fewer. Their full pallets are never touched. */
 export function planSharing(items: readonly SharingItem[], pallets: PalletSpecs): SharingPlan {
-  const plans = PALLET_SIZES.map((size) => planSize(items, { size, pallet: pallets[size] }));
+  const sizes = PALLET_SIZES.map((size) => ({
+    pools: poolsOf(items, size),
+    on: { size, pallet: pallets[size] },
+  }));
+  const lots = sumBy(sizes, ({ pools }) => pools.length);
+  const plans = sizes.map(({ pools, on }) => planSize(pools, on, lots));
   const replaced = sortBy(plans.flatMap((plan) => plan.replaced));
   const shared = plans.flatMap((plan) => plan.shared);
   return {
