@@ -28,11 +28,6 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-      // The package's compiled copy has no worklet marks, which Reanimated reports as errors.
-      moduleNameMapper: {
-        '^react-native-gesture-handler/ReanimatedSwipeable$':
-          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-      },
       setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
       transformIgnorePatterns,
     })),

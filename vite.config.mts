@@ -8,16 +8,21 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 // React Native libraries ship JSX in .js files, and some re-export names that are only types.
 const lenient = { moduleTypes: { '.js': 'jsx' }, shimMissingExports: true } as const;
 
-/** Compiles the worklets of the libraries that use Reanimated, as Metro's Babel pass does. */
+/** Compiles the worklets of whatever uses Reanimated, as Metro's Babel pass does. */
 const worklets: Plugin = {
   name: 'worklets',
   transform: {
-    filter: { id: /node_modules\/react-native-(gesture-handler|keyboard-controller)\/.*\.js$/ },
+    filter: {
+      id: [
+        /node_modules\/react-native-(gesture-handler|keyboard-controller)\/.*\.js$/,
+        /src\/components\/SwipeToDelete\.tsx$/,
+      ],
+    },
     async handler(source, filename) {
       const result = await transformAsync(source, {
         filename,
         configFile: false,
-        parserOpts: { plugins: ['jsx'] },
+        parserOpts: { plugins: ['jsx', 'typescript'] },
         plugins: ['react-native-worklets/plugin'],
       });
       return { code: result?.code ?? source, map: null };

@@ -8,7 +8,7 @@ const children = [];
 afterEach(() => children.splice(0).forEach((child) => child.kill('SIGKILL')));
 
 function start(environment = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', path.join(__dirname, 'main.ts')], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', path.join(__dirname, 'main.ts')], {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },
   });
   children.push(child);

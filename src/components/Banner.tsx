@@ -33,6 +33,7 @@ export function Banner({ message, tone = 'info', children, testID }: Props): Rea
 
 const styles = StyleSheet.create({
   banner: {
+    width: '100%',
     flexDirection: 'row',
     gap: space.sm,
     padding: space.md,

@@ -37,6 +37,7 @@ export const ProductImage = memo(function ProductImage({
     <Image
       source={source}
       contentFit="contain"
+      loading="eager"
       accessibilityLabel={name}
       style={{ width: width ?? '100%', height }}
     />

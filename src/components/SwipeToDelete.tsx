@@ -1,55 +1,67 @@
-import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from './Icon';
-import { colors, radius } from './theme';
+import { colors, radius, space } from './theme';
+
+const START_DP = 12;
+const DELETE_DP = 64;
+const RETURN_MS = 180;
+
+export type SwipePhase = 'started' | 'swipedAway' | 'returned';
 
 interface Props {
-  /** Called once the row is swiped open. The row then slides back. */
-  onSwiped(): void;
-  /** True from the start of a drag until the row is back: letting go also counts as a press. */
-  swipingRef: RefObject<boolean>;
+  /** True from the phase "started" until "returned". */
+  swiping: boolean;
+  onPhase(phase: SwipePhase): void;
   children: ReactNode;
 }
 
-function renderBin(): ReactElement {
+/**
+ * A row that follows a finger to the left and slides back. ReanimatedSwipeable does more than
+ * this needs, and is too slow to mount for a list that changes as the user types.
+ */
+export function SwipeToDelete({ swiping, onPhase, children }: Props): ReactElement {
+  const offset = useSharedValue(0);
+  const slide = useMemo(() => ({ transform: [{ translateX: offset }] }), [offset]);
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX(-START_DP)
+        .failOffsetY([-START_DP, START_DP])
+        .onStart(() => scheduleOnRN(onPhase, 'started'))
+        .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+        .onEnd(({ translationX }, completed) => {
+          if (completed && translationX < -DELETE_DP) scheduleOnRN(onPhase, 'swipedAway');
+          offset.set(
+            withTiming(0, { duration: RETURN_MS }, () => scheduleOnRN(onPhase, 'returned')),
+          );
+        }),
+    [offset, onPhase],
+  );
+
   return (
-    <View style={styles.bin}>
-      <Icon name="trash-can-outline" color="onDark" />
+    <View style={styles.row}>
+      {swiping && (
+        <View style={[StyleSheet.absoluteFill, styles.bin]}>
+          <Icon name="trash-can-outline" color="onDark" />
+        </View>
+      )}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={slide}>{children}</Animated.View>
+      </GestureDetector>
     </View>
   );
 }
 
-export function SwipeToDelete({ onSwiped, swipingRef, children }: Props): ReactElement {
-  const row = useRef<SwipeableMethods>(null);
-  return (
-    <ReanimatedSwipeable
-      ref={row}
-      renderRightActions={renderBin}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => {
-        swipingRef.current = true;
-      }}
-      onSwipeableClose={() => {
-        swipingRef.current = false;
-      }}
-      onSwipeableWillOpen={() => {
-        row.current?.close();
-        onSwiped();
-      }}
-    >
-      {children}
-    </ReanimatedSwipeable>
-  );
-}
-
 const styles = StyleSheet.create({
+  row: { marginBottom: space.md },
   bin: {
-    width: 88,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'center',
+    padding: space.xl,
     borderRadius: radius.card,
     backgroundColor: colors.error,
   },

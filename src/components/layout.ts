@@ -14,6 +14,17 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
+  /**
+   * Full-width items, one under another. In a plain column, Chromium lays every item out again when
+   * one of them changes.
+   */
+  longList: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    alignContent: 'flex-start',
+  },
+  listItem: { width: '100%' },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   page: { padding: space.md, paddingTop: space.xs, gap: space.md, flexGrow: 1 },
   /** The second text of a `spread`, which stays on the right when it drops. */

@@ -1,22 +1,17 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
+import { afterPaint } from './useAfterPaint';
 
 /**
- * How many of a list's items to render: a screenful at once, then `step` more after each frame, so
+ * How many of a list's items to render: `first` at once, then `step` more after each frame, so
  * that a long list opens as fast as a short one. Unlike a virtual list, it never drops an item,
  * which would take the keyboard from a field that scrolled away.
  */
-export function useGrowingCount(total: number, screenful: number, step = 1): number {
+export function useGrowingCount(total: number, first: number, step = 1): number {
   const [added, setAdded] = useState(0);
-  useEffect(() => {
-    if (added >= total) return undefined;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => setAdded(added + step), 0);
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      if (timer !== undefined) clearTimeout(timer);
-    };
-  }, [added, step, total]);
-  return Math.min(total, screenful + added);
+  useEffect(
+    () =>
+      added < total ? afterPaint(() => startTransition(() => setAdded(added + step))) : undefined,
+    [added, step, total],
+  );
+  return Math.min(total, first + added);
 }

@@ -1,10 +1,11 @@
 import { toPieces } from '../../src/utils/calculation/convert';
+import { measuresOf } from '../../src/utils/calculation/measures';
 import { stepQuantity } from '../../src/utils/calculation/step';
 import { totalsOf } from '../../src/utils/calculation/totals';
 import { workMeasurement } from '../../src/utils/measuring/working';
 import { toDecimal } from '../../src/utils/numbers/decimal';
 import { readNumber } from '../../src/utils/numbers/readNumber';
-import { billOf } from '../../src/utils/pricing/charge';
+import { billOf, chargeOf } from '../../src/utils/pricing/charge';
 import { addVat } from '../../src/utils/pricing/vat';
 import { costOf, trucksFor } from '../../src/utils/shipping/estimate';
 import cases from '../fixtures/arithmetic.json';
@@ -27,7 +28,7 @@ const groups = {
     pieces,
   ],
   shown: ({ pieces, rate, shown }) => [
-    worked({ quantity: String(pieces) }, { pcsPerM3: rate }).figures.m3,
+    measuresOf([worked({ quantity: String(pieces) }, { pcsPerM3: rate })]).m3,
     shown,
   ],
   stepDown: ({ quantity, after }) => [
@@ -39,7 +40,7 @@ const groups = {
   orders: (row) => [
     billOf(
       row.lines.map(({ pieces, price }) =>
-        worked({ quantity: String(pieces) }, {}, { piece: price }),
+        chargeOf(worked({ quantity: String(pieces) }, {}, { piece: price })),
       ),
       row.rate,
     ),

@@ -1,20 +1,29 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { FactList } from '../../components/FactList';
+import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { selectBill, selectTotalMeasures } from '../../store/draft/selectors';
+import { useAfterPaint } from '../../components/useAfterPaint';
+import { selectBill, selectWorkedLines } from '../../store/draft/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsWarehouse } from '../../store/settings/selectors';
+import { measuresOf } from '../../utils/calculation/measures';
+import { isCounted, type WorkedLine } from '../../utils/calculation/workedLine';
+import type { Bill } from '../../utils/pricing/vat';
 import { billFacts } from '../../utils/quote/wording';
 
-/** The totals that the bar has no room for. */
-export function BelowLines(): ReactElement {
+const Facts = memo(function Facts({
+  lines,
+  bill,
+}: {
+  lines: WorkedLine[];
+  bill: Bill | null;
+}): ReactElement {
   const locale = useLocale();
   const { t, number } = locale;
-  const { m2, m3 } = useAppSelector(selectTotalMeasures);
-  const bill = useAppSelector((state) => (selectIsWarehouse(state) ? selectBill(state) : null));
+  const { m2, m3 } = measuresOf(lines.filter(isCounted));
   return (
-    <Card testID="more-totals">
+    <Card style={layout.listItem} testID="more-totals">
       <FactList
         facts={[
           { label: t('calculator.totalArea'), value: `${number(m2, 2)} m²` },
@@ -24,4 +33,11 @@ export function BelowLines(): ReactElement {
       />
     </Card>
   );
-}
+});
+
+/** The totals that the bar has no room for. */
+export const BelowLines = memo(function BelowLines(): ReactElement {
+  const lines = useAppSelector(selectWorkedLines);
+  const bill = useAppSelector((state) => (selectIsWarehouse(state) ? selectBill(state) : null));
+  return <Facts lines={useAfterPaint(lines)} bill={useAfterPaint(bill)} />;
+});

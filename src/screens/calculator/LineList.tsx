@@ -1,12 +1,13 @@
-import { memo, useCallback, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useRef, type ReactElement, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { shallowEqual } from 'react-redux';
+import { layout } from '../../components/layout';
 import { ScrollPage } from '../../components/ScrollPage';
 import { space } from '../../components/theme';
 import { useGrowingCount } from '../../components/useGrowingCount';
-import { selectLines } from '../../store/draft/selectors';
+import { selectWorkedLines } from '../../store/draft/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectIsWarehouse } from '../../store/settings/selectors';
 import { BelowLines } from './BelowLines';
 import type { ShowDialog } from './dialogs';
 import { LineCard } from './line/LineCard';
@@ -15,12 +16,20 @@ import { OlderPricesBanner } from './OlderPricesBanner';
 /** From the bottom of a quantity field to the bottom of its piece count. */
 const FIELD_TO_RESULT = 150;
 
-export const LineList = memo(function LineList({ show }: { show: ShowDialog }): ReactElement {
-  const ids = useAppSelector((state) => selectLines(state).map(({ id }) => id), shallowEqual);
-  const newLineId = useAppSelector((state) => state.newLineId);
-  const count = Math.max(useGrowingCount(ids.length, 2), ids.indexOf(newLineId ?? '') + 1);
+interface CardsProps {
+  page: RefObject<KeyboardAwareScrollViewRef | null>;
+  show: ShowDialog;
+}
 
-  const page = useRef<KeyboardAwareScrollViewRef>(null);
+function Cards({ page, show }: CardsProps): ReactElement {
+  const lines = useAppSelector(selectWorkedLines);
+  const priced = useAppSelector(selectIsWarehouse);
+  const newLineId = useAppSelector((state) => state.newLineId);
+  const count = Math.max(
+    useGrowingCount(lines.length, 1),
+    lines.findIndex(({ line }) => line.id === newLineId) + 1,
+  );
+
   const revealed = useRef<string | null>(null);
   const reveal = useCallback(
     ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
@@ -28,16 +37,34 @@ export const LineList = memo(function LineList({ show }: { show: ShowDialog }): 
       revealed.current = newLineId;
       page.current?.scrollTo({ y: layout.y - space.xs, animated: false });
     },
-    [newLineId],
+    [newLineId, page],
   );
 
+  const cards = lines
+    .slice(0, count)
+    .map((worked) => (
+      <LineCard
+        key={worked.line.id}
+        worked={worked}
+        priced={priced}
+        show={show}
+        onReveal={worked.line.id === newLineId ? reveal : undefined}
+      />
+    ));
   return (
-    <ScrollPage ref={page} roomBelowField={FIELD_TO_RESULT}>
+    <>
+      {cards}
+      {count === lines.length && <BelowLines />}
+    </>
+  );
+}
+
+export const LineList = memo(function LineList({ show }: { show: ShowDialog }): ReactElement {
+  const page = useRef<KeyboardAwareScrollViewRef>(null);
+  return (
+    <ScrollPage ref={page} roomBelowField={FIELD_TO_RESULT} contentContainerStyle={layout.longList}>
       <OlderPricesBanner />
-      {ids.slice(0, count).map((id) => (
-        <LineCard key={id} id={id} show={show} onReveal={id === newLineId ? reveal : undefined} />
-      ))}
-      {count === ids.length && <BelowLines />}
+      <Cards page={page} show={show} />
     </ScrollPage>
   );
 });

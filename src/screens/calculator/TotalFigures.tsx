@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { ErrorText } from '../../components/ErrorText';
 import { layout, useIsNarrow } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
@@ -13,15 +13,22 @@ interface FigureProps {
   value: string;
   caption: string;
   small: boolean;
+  style: ViewStyle;
   testID: string;
 }
 
 /** From this many pieces, the four totals need smaller type to share a row. */
 const LONG_TOTAL = 100_000;
 
-const Figure = memo(function Figure({ value, caption, small, testID }: FigureProps): ReactElement {
+const Figure = memo(function Figure({
+  value,
+  caption,
+  small,
+  style,
+  testID,
+}: FigureProps): ReactElement {
   return (
-    <View accessible>
+    <View accessible style={style}>
       <Text variant={small ? 'heading' : 'figure'} color="onDark" testID={testID}>
         {value}
       </Text>
@@ -38,17 +45,25 @@ export function TotalFigures(): ReactElement {
   const small = useIsNarrow() || pieces >= LONG_TOTAL;
   return (
     <>
-      <View style={layout.spread}>
+      <View style={styles.figures}>
         <Figure
           small={small}
           value={number(pieces)}
           caption={t('noun.pieces', { count: pieces })}
+          style={styles.pieces}
           testID="total-pieces"
         />
-        <Figure small={small} value={number(weightKg)} caption="kg" testID="total-kg" />
+        <Figure
+          small={small}
+          value={number(weightKg)}
+          caption="kg"
+          style={styles.weight}
+          testID="total-kg"
+        />
         {pallets.map(({ size, count }) => (
           <Figure
             key={size}
+            style={pallets.length > 1 ? styles.pallets : styles.onlyPallets}
             small={small}
             value={number(count)}
             caption={
@@ -83,3 +98,18 @@ export function GrandTotal(): ReactElement {
     </View>
   );
 }
+
+// Columns wide enough for any usual total, so that the figures stand still while typing.
+const styles = StyleSheet.create({
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  pieces: { minWidth: '22%' },
+  weight: { minWidth: '31%' },
+  pallets: { minWidth: '15%' },
+  onlyPallets: { minWidth: '38%', alignItems: 'flex-end' },
+});

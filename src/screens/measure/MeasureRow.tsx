@@ -68,7 +68,7 @@ export const MeasureRow = memo(function MeasureRow({
   );
 
   return (
-    <View style={styles.row} testID={`${row.kind}-row`}>
+    <View style={[layout.listItem, styles.row]} testID={`${row.kind}-row`}>
       <View style={styles.fields}>
         {fields.map((field, index) => (
           <Fragment key={field}>

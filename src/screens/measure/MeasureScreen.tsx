@@ -6,11 +6,15 @@ import { ScrollPage } from '../../components/ScrollPage';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { changeLine } from '../../store/draft/changeLine';
-import { selectIsMeasuring, selectMeasurement, stopMeasuring } from '../../store/draft/measuring';
+import {
+  selectIsMeasuring,
+  selectMeasurement,
+  stopMeasuring,
+  workingOf,
+} from '../../store/draft/measuring';
 import { selectWorkedLine } from '../../store/draft/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RowKind } from '../../utils/measuring/measurement';
-import { workMeasurement } from '../../utils/measuring/working';
 import type { ScreenProps } from '../navigation/routes';
 import { Screen } from '../navigation/Screen';
 import { RowSection } from './RowSection';
@@ -42,7 +46,7 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>): Re
   if (!measurement || !worked || worked.status === 'discontinued') return null;
   const { line, product } = worked;
   const subject = product.kind === 'pillar' ? 'pillars' : 'walls';
-  const working = workMeasurement(measurement, product);
+  const working = workingOf(measurement, product);
 
   function leave(): void {
     dispatch(stopMeasuring());

@@ -63,9 +63,13 @@ export function RowSection({ kind, measurement, tooLarge, ...shared }: Props): R
       <Text variant="caption">
         {t(`measure.${kind}.${rows.length > 0 ? 'columns' : 'purpose'}`)}
       </Text>
-      {rows.map((row) => (
-        <MeasureRow key={row.id} row={row} wholeCourses={wholeCourses} {...shared} />
-      ))}
+      {rows.length > 0 && (
+        <View style={[layout.longList, layout.stack]}>
+          {rows.map((row) => (
+            <MeasureRow key={row.id} row={row} wholeCourses={wholeCourses} {...shared} />
+          ))}
+        </View>
+      )}
       {tooLarge && (
         <ErrorText testID="openings-error">{t('measure.problem.openingsTooLarge')}</ErrorText>
       )}

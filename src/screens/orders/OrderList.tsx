@@ -1,78 +1,63 @@
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Input } from '../../components/Input';
 import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { Select } from '../../components/Select';
+import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectOrders } from '../../store/orders/selectors';
 import { searchIn, type StatusFilter } from '../../utils/orders/listing';
-import { STATUSES, type Order } from '../../utils/orders/order';
+import type { Order } from '../../utils/orders/order';
 import { OrderRow, type OrderActions } from './OrderRow';
 
-const FILTERS: StatusFilter[] = ['all', ...STATUSES];
+interface Props extends OrderActions {
+  query: string;
+  status: StatusFilter;
+  onShowAll(): void;
+}
 
-export const OrderList = memo(function OrderList({ onOpen, show }: OrderActions): ReactElement {
+// Keyed by place, so that a search refills the rows on screen instead of mounting new ones.
+const byPlace = (_order: Order, index: number): string => String(index);
+
+export const OrderList = memo(function OrderList(props: Props): ReactElement {
+  const { query, status, onShowAll, onOpen, show } = props;
   const { t } = useLocale();
-  const [query, setQuery] = useState('');
-  const [status, setStatus] = useState<StatusFilter>('all');
   const orders = useAppSelector(selectOrders);
   const search = useMemo(() => searchIn(orders), [orders]);
-  const found = useMemo(() => search(query, status), [search, query, status]);
-
+  const found = search(query, status);
   const renderItem = useCallback<ListRenderItem<Order>>(
     ({ item }) => <OrderRow order={item} onOpen={onOpen} show={show} />,
     [onOpen, show],
   );
-  function showAll(): void {
-    setQuery('');
-    setStatus('all');
-  }
 
   return (
-    <>
-      <View style={[layout.column, layout.row, styles.filters]}>
-        <Input
-          label={t('orders.search')}
-          placeholder={t('orders.search')}
-          value={query}
-          onChangeText={setQuery}
-          enterKeyHint="search"
-          style={layout.fill}
-          testID="order-search"
-        />
-        <Select<StatusFilter>
-          label={t('orders.filter')}
-          values={FILTERS}
-          value={status}
-          labelOf={(option) => t(`status.${option}`)}
-          onChange={setStatus}
-          minWidth={120}
-          testID="status-filter"
-        />
-      </View>
-      <FlatList
-        data={found}
-        renderItem={renderItem}
-        initialNumToRender={6}
-        maxToRenderPerBatch={2}
-        windowSize={3}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.column, layout.page]}
-        ListEmptyComponent={
-          <EmptyState icon="magnify" title={t('orders.noMatch')} message={t('orders.noMatchHint')}>
-            <Button variant="outline" title={t('orders.showAll')} onPress={showAll} />
-          </EmptyState>
-        }
-        testID="order-list"
-      />
-    </>
+    <FlatList
+      data={found}
+      renderItem={renderItem}
+      keyExtractor={byPlace}
+      initialNumToRender={5}
+      maxToRenderPerBatch={2}
+      windowSize={2}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.column, layout.page, styles.list]}
+      ListHeaderComponent={
+        <Text variant="caption" aria-live="polite" style={styles.count} testID="order-count">
+          {t('orders.found', { count: found.length })}
+        </Text>
+      }
+      ListEmptyComponent={
+        <EmptyState icon="magnify" title={t('orders.noMatch')} message={t('orders.noMatchHint')}>
+          <Button variant="outline" title={t('orders.showAll')} onPress={onShowAll} />
+        </EmptyState>
+      }
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  // A virtual list does not count `gap` when it works out where its rows are.
+  list: { gap: 0 },
+  count: { paddingBottom: space.sm },
 });

@@ -1,4 +1,4 @@
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { Select } from '../../components/Select';
-import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { SwipeToDelete, type SwipePhase } from '../../components/SwipeToDelete';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
@@ -31,16 +31,22 @@ export const OrderRow = memo(function OrderRow({
   const locale = useLocale();
   const { t } = locale;
   const dispatch = useAppDispatch();
-  const swiping = useRef(false);
+  // Letting go of a swipe also counts as a press, which must not open the order.
+  const [swiping, setSwiping] = useState(false);
+  const onPhase = useCallback(
+    (phase: SwipePhase) =>
+      phase === 'swipedAway' ? show({ kind: 'delete', order }) : setSwiping(phase === 'started'),
+    [order, show],
+  );
   const { id, clientLabel, status } = order;
   const { totals, bill } = summaryOf(order);
 
   return (
-    <SwipeToDelete swipingRef={swiping} onSwiped={() => show({ kind: 'delete', order })}>
+    <SwipeToDelete swiping={swiping} onPhase={onPhase}>
       <Card style={styles.card} testID="order">
         <Touchable
           label={null}
-          onPress={() => swiping.current || onOpen(id)}
+          onPress={() => swiping || onOpen(id)}
           style={styles.main}
           testID="open"
         >

@@ -11,7 +11,7 @@ import { selectOrderCount } from '../../store/orders/selectors';
 import { openOrder } from '../../store/orders/thunks';
 import { useAppNavigation } from '../navigation/routes';
 import { Screen } from '../navigation/Screen';
-import { OrderList } from './OrderList';
+import { OrderSearch } from './OrderSearch';
 import { OrderSheet, type OrderDialog } from './OrderSheet';
 import { UnsavedWorkForm } from './UnsavedWorkForm';
 
@@ -47,7 +47,7 @@ export function OrdersScreen(): ReactElement {
       actions={hasOrders && <View style={styles.action}>{newOrder}</View>}
     >
       {hasOrders ? (
-        <OrderList onOpen={open} show={show} />
+        <OrderSearch onOpen={open} show={show} />
       ) : (
         <ScrollPage>
           <EmptyState

@@ -7,6 +7,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { useLocale } from '../../components/LocaleContext';
 import { ScrollPage } from '../../components/ScrollPage';
 import { Text } from '../../components/Text';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useGrowingCount } from '../../components/useGrowingCount';
 import {
   selectCountedLines,
@@ -65,11 +66,13 @@ function Drawings(): ReactElement {
 
 export function PalletsScreen(): ReactElement {
   const { t } = useLocale();
+  // The totals show at once. The plan and the drawings follow a frame later.
+  const painted = useAfterPaint(true, false);
   return (
     <Screen title={t('pallets.title')}>
       <ScrollPage tabIndex={0}>
         <Overview />
-        <Drawings />
+        {painted && <Drawings />}
       </ScrollPage>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import type { Product } from '../../utils/catalog/product';
 import {
   addRow,
   MAX_ROWS,
@@ -7,6 +8,7 @@ import {
   type RowField,
   type RowTemplate,
 } from '../../utils/measuring/measurement';
+import { workMeasurement, workRow, type Working } from '../../utils/measuring/working';
 import type { Entry } from '../../utils/numbers/entry';
 import { noticeShown } from '../notice/slice';
 import type { AppThunk, RootState } from '../types';
@@ -15,6 +17,10 @@ import { measuringEdited } from './slice';
 import { changeDraft } from './thunks';
 
 const firstMeasurement = weakMapMemoize(newMeasurement);
+const workRowOnce = weakMapMemoize(workRow);
+
+export const workingOf = (measurement: Measurement, product: Product): Working =>
+  workMeasurement(measurement, product, workRowOnce);
 
 /** Whether rows have been changed on the Measure screen and not yet used. */
 export const selectIsMeasuring = (state: RootState, lineId: string): boolean =>

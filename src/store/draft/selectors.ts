@@ -1,12 +1,12 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Draft } from '../../utils/calculation/draft';
 import type { Line } from '../../utils/calculation/line';
-import { totalMeasure, totalsOf, weightWithPallets } from '../../utils/calculation/totals';
+import { totalsOf, weightWithPallets } from '../../utils/calculation/totals';
 import { isCounted, workLine, type WorkedLine } from '../../utils/calculation/workedLine';
 import type { PalletSpecs } from '../../utils/catalog/pallet';
 import type { Decimal } from '../../utils/numbers/decimal';
 import { planSharing } from '../../utils/pallets/sharing';
-import { billOf } from '../../utils/pricing/charge';
+import { billOf, chargeOf } from '../../utils/pricing/charge';
 import { selectTermsById } from '../prices/selectors';
 import { selectPickedVatRate, selectRole } from '../settings/selectors';
 import type { RootState } from '../types';
@@ -31,11 +31,6 @@ export const selectCountedLines = createSelector([selectWorkedLines], (lines) =>
 
 export const selectTotals = createSelector([selectWorkedLines], totalsOf);
 
-export const selectTotalMeasures = createSelector([selectWorkedLines], (lines) => ({
-  m2: totalMeasure(lines, 'pcsPerM2'),
-  m3: totalMeasure(lines, 'pcsPerM3'),
-}));
-
 export const selectWeightWithPallets = createSelector(
   [selectTotals, selectPalletSpecs],
   weightWithPallets,
@@ -57,4 +52,11 @@ export const selectSharingPlan = createSelector(
 export const selectVatRate = (state: RootState): Decimal | null =>
   selectDraft(state).vatRate ?? selectPickedVatRate(state);
 
-export const selectBill = createSelector([selectWorkedLines, selectVatRate], billOf);
+const chargeOnce = weakMapMemoize(chargeOf);
+
+export const selectBill = createSelector([selectCountedLines, selectVatRate], (lines, vatRate) =>
+  billOf(
+    lines.map((line) => chargeOnce(line)),
+    vatRate,
+  ),
+);

@@ -1,6 +1,7 @@
 import {
   createReducer,
   createSlice,
+  current,
   type PayloadAction,
   type Reducer,
   type UnknownAction,
@@ -28,7 +29,8 @@ const slice = createSlice({
       draft.lines.splice(payload.index, 0, payload.line);
     },
     lineEdited(draft, { payload }: PayloadAction<Partial<Line> & Pick<Line, 'id'>>) {
-      const line = draft.lines.find(({ id }) => id === payload.id);
+      // Searching Immer's draft would wrap each line that it passes in a proxy.
+      const line = draft.lines[current(draft).lines.findIndex(({ id }) => id === payload.id)];
       if (line) Object.assign(line, payload);
     },
     lineRemoved(draft, { payload }: PayloadAction<string>) {

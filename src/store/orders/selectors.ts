@@ -1,5 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { differsFrom, hasOlderPrices } from '../../utils/orders/content';
+import { hasOlderPrices, isSameLine } from '../../utils/orders/content';
 import { summarise } from '../../utils/orders/listing';
 import type { Order } from '../../utils/orders/order';
 import { selectDraft } from '../draft/selectors';
@@ -17,9 +17,18 @@ export const selectOrder = (state: RootState, id: string): Order | undefined =>
 export const selectOpenOrder = (state: RootState): Order | undefined =>
   selectOrder(state, selectDraft(state).id);
 
+const isSameLineOnce = weakMapMemoize(isSameLine);
+
 export const selectHasUnsavedWork = createSelector(
   [selectOpenOrder, selectDraft, selectToday],
-  (order, draft, today) => (order ? differsFrom(order, draft, today) : draft.lines.length > 0),
+  (order, { lines, vatRate }, today) => {
+    if (!order) return lines.length > 0;
+    return (
+      lines.length !== order.lines.length ||
+      vatRate !== order.vatRate ||
+      lines.some((line, index) => !isSameLineOnce(order.lines[index], line, today))
+    );
+  },
 );
 
 export const selectHasOlderPrices = createSelector([selectDraft, selectToday], hasOlderPrices);

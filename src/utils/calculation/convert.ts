@@ -30,7 +30,7 @@ export function toPieces(
   wastePercent: Decimal = '0',
 ): number {
   const exact = Big(quantity).times(piecesPerUnit(counting, product));
-  if (counting.unit === 'pallet') return ceiling(exact);
+  if (counting.unit === 'pallet' || wastePercent === '0') return ceiling(exact);
   return ceiling(exact.times(Big(wastePercent).plus(100)).times('0.01'));
 }
 

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { packingOf, type Product } from '../catalog/product';
-import { quotient, toDecimal, type Decimal } from '../numbers/decimal';
+import { toDecimal, type Decimal } from '../numbers/decimal';
 import { toPieces } from './convert';
 import type { Line } from './line';
 
@@ -8,9 +8,6 @@ export interface Figures {
   pieces: number;
   /** How many of the pieces are there for waste. */
   wastePieces: number;
-  /** Area and volume are rounded half up to two places. */
-  m2: Decimal;
-  m3: Decimal;
   weightKg: Decimal;
   perPallet: number;
   fullPallets: number;
@@ -25,9 +22,7 @@ export function figuresOf(quantity: Decimal, line: Line, product: Product): Figu
   const fullPallets = (pieces - loosePieces) / perPallet;
   return {
     pieces,
-    wastePieces: pieces - toPieces(quantity, line, product),
-    m2: quotient(pieces, product.pcsPerM2, 2),
-    m3: quotient(pieces, product.pcsPerM3, 2),
+    wastePieces: line.wastePercent === '0' ? 0 : pieces - toPieces(quantity, line, product),
     weightKg: toDecimal(Big(product.weightKg).times(pieces)),
     perPallet,
     fullPallets,

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { worked } from '../../../test/support/lines';
 import { forAll, millionths } from '../../../test/support/property';
 import { config, products } from '../../../test/support/sample';
-import { totalMeasure, totalsOf, weightWithPallets } from './totals';
+import { measuresOf } from './measures';
+import { totalsOf, weightWithPallets } from './totals';
 
 const anyLine = fc.record({ block: fc.constantFrom(...products), pieces: fc.nat(100_000) });
 const add = (values) => values.reduce((total, value) => total + BigInt(value), 0n);
@@ -27,9 +28,9 @@ test('totals are the sums of the valid lines', () => {
 
 test('total area is rounded once, on the exact sum', () => {
   const line = (pieces, pcsPerM2) => worked({ quantity: String(pieces) }, { pcsPerM2 });
-  expect(totalMeasure([line(101, '8'), line(101, '8')], 'pcsPerM2')).toBe('25.25');
+  expect(measuresOf([line(101, '8'), line(101, '8')]).m2).toBe('25.25');
   // 1/3 + 1/24 is exactly 0.375, though neither term ends.
-  expect(totalMeasure([line(1, '3'), line(1, '24')], 'pcsPerM2')).toBe('0.38');
+  expect(measuresOf([line(1, '3'), line(1, '24')]).m2).toBe('0.38');
 });
 
 test('pallets are counted for each size, and each adds its own weight', () => {

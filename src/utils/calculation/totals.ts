@@ -2,8 +2,8 @@ import Big from 'big.js';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import { PALLET_SIZES, type PalletSize, type PalletSpecs } from '../catalog/pallet';
-import { quotient, sum, toDecimal, type Decimal } from '../numbers/decimal';
-import { isCounted, type CountedLine, type WorkedLine } from './workedLine';
+import { sum, type Decimal } from '../numbers/decimal';
+import { isCounted, type WorkedLine } from './workedLine';
 
 export interface Totals {
   pieces: number;
@@ -13,14 +13,11 @@ export interface Totals {
   linesLeftOut: number;
 }
 
-const piecesIn = (lines: readonly CountedLine[]): number =>
-  sumBy(lines, ({ figures }) => figures.pieces);
-
 export function totalsOf(lines: readonly WorkedLine[]): Totals {
   const counted = lines.filter(isCounted);
   const bySize = groupBy(counted, ({ line }) => line.palletSize);
   return {
-    pieces: piecesIn(counted),
+    pieces: sumBy(counted, ({ figures }) => figures.pieces),
     weightKg: sum(counted.map(({ figures }) => figures.weightKg)),
     pallets: PALLET_SIZES.filter((size) => size in bySize).map((size) => ({
       size,
@@ -28,17 +25,6 @@ export function totalsOf(lines: readonly WorkedLine[]): Totals {
     })),
     linesLeftOut: lines.length - counted.length,
   };
-}
-
-/** Total m² or m³: the lines are added as exact fractions, and rounded once. */
-export function totalMeasure(lines: readonly WorkedLine[], rate: 'pcsPerM2' | 'pcsPerM3'): Decimal {
-  const byRate = groupBy(lines.filter(isCounted), ({ product }) => product[rate]);
-  let [numerator, denominator] = [Big(0), Big(1)];
-  for (const [perUnit, group] of Object.entries(byRate)) {
-    numerator = numerator.times(perUnit).plus(denominator.times(piecesIn(group)));
-    denominator = denominator.times(perUnit);
-  }
-  return quotient(toDecimal(numerator), toDecimal(denominator), 2);
 }
 
 export function weightWithPallets(totals: Totals, specs: PalletSpecs): Decimal {

@@ -275,6 +275,8 @@ export const en = {
     new: 'New order',
     search: 'Search by client',
     filter: 'Filter by status',
+    found_one: '{{count, n}} order',
+    found_other: '{{count, n}} orders',
     noMatch: 'No order matches',
     noMatchHint: 'Try another name or status.',
     showAll: 'Show all orders',

@@ -1,6 +1,6 @@
 import './pluralRules';
 import type Big from 'big.js';
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type ParseKeys, type TFunction, type TOptions } from 'i18next';
 import memoize from 'lodash/memoize';
 import type { Entry } from '../numbers/entry';
 import { en } from './en';
@@ -36,10 +36,13 @@ export const localeFor = memoize((language: Language): Locale => {
     interpolation: { escapeValue: false },
   });
   i18n.services.formatter?.add('n', (value: Big.BigSource) => number(value));
+  // A look-up costs i18next about as much as rendering the text does.
+  const fixedText = memoize((key: ParseKeys) => i18n.t(key));
 
   return {
     language,
-    t: i18n.t,
+    t: ((key: ParseKeys, values?: TOptions) =>
+      values ? i18n.t(key, values) : fixedText(key)) as TFunction,
     number,
     entry: (entry) => formatEntry(language, entry),
     kg: (weight) => `${number(weight)} kg`,

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { Figures } from '../calculation/figures';
+import type { Measures } from '../calculation/measures';
 import type { Totals } from '../calculation/totals';
 import { palletSizeLabel } from '../catalog/pallet';
 import type { Packing, Product } from '../catalog/product';
@@ -18,7 +19,7 @@ export function dimensionsText({ lengthMm, widthMm, heightMm }: Product): string
   return `${lengthMm} × ${widthMm} × ${heightMm} mm`;
 }
 
-export function measuresText({ number }: Locale, { m2, m3 }: Pick<Figures, 'm2' | 'm3'>): string {
+export function measuresText({ number }: Locale, { m2, m3 }: Measures): string {
   return dotted(`${number(m2, 2)} m²`, `${number(m3, 2)} m³`);
 }
 

@@ -67,11 +67,16 @@ function problemWith(net: Big, openings: Decimal): MeasurementProblem | null {
   return openings === '0' ? 'nothingMeasured' : 'openingsTooLarge';
 }
 
-export function workMeasurement({ rows, wholeCourses }: Measurement, product: Product): Working {
+/** `work` lets a caller hand in a memoised `workRow`. */
+export function workMeasurement(
+  { rows, wholeCourses }: Measurement,
+  product: Product,
+  work = workRow,
+): Working {
   const amounts = { wall: '0', gable: '0', opening: '0', pillar: '0' };
   let hasInvalidRow = false;
   for (const row of rows) {
-    const worked = workRow(row, product, wholeCourses);
+    const worked = work(row, product, wholeCourses);
     if (worked.status === 'valid') amounts[row.kind] = sum([amounts[row.kind], worked.amount]);
     hasInvalidRow ||= worked.status === 'invalid';
   }

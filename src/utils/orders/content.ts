@@ -30,15 +30,8 @@ export function asSaved(draft: OrderContent, today: Today): OrderContent {
   };
 }
 
-export function differsFrom(order: OrderContent, draft: OrderContent, today: Today): boolean {
-  return (
-    draft.lines.length !== order.lines.length ||
-    (draft.vatRate !== null && draft.vatRate !== order.vatRate) ||
-    draft.lines.some((line, index) => {
-      const saved = order.lines[index];
-      return line !== saved && !isEqual(lineAsSaved(line, today), saved);
-    })
-  );
+export function isSameLine(saved: Line | undefined, line: Line, today: Today): boolean {
+  return line === saved || isEqual(lineAsSaved(line, today), saved);
 }
 
 /** A line that today's list cannot price keeps the price it was saved with. */
@@ -63,6 +56,7 @@ export function hasOlderPrices(draft: OrderContent, today: Today): boolean {
     const price = today.terms.get(line.productId)?.price;
     if (!line.savedTerms || !price) return false;
     const current = unitPriceOf(line, price);
-    return current !== null && !isEqual(current, unitPriceOf(line, line.savedTerms.price));
+    const saved = unitPriceOf(line, line.savedTerms.price);
+    return current !== null && (current.amount !== saved?.amount || current.basis !== saved.basis);
   });
 }

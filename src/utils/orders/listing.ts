@@ -1,6 +1,6 @@
 import { totalsOf, type Totals } from '../calculation/totals';
-import { workLine } from '../calculation/workedLine';
-import { billOf } from '../pricing/charge';
+import { isCounted, workLine } from '../calculation/workedLine';
+import { billOf, chargeOf } from '../pricing/charge';
 import type { Bill } from '../pricing/vat';
 import { fold } from '../text/clean';
 import type { Order, Status } from './order';
@@ -8,7 +8,10 @@ import type { Order, Status } from './order';
 /** An order's totals, from its own saved terms alone. */
 export function summarise(order: Order): { totals: Totals; bill: Bill | null } {
   const lines = order.lines.map((line) => workLine(line, undefined));
-  return { totals: totalsOf(lines), bill: billOf(lines, order.vatRate) };
+  return {
+    totals: totalsOf(lines),
+    bill: billOf(lines.filter(isCounted).map(chargeOf), order.vatRate),
+  };
 }
 
 export type StatusFilter = Status | 'all';

@@ -29,7 +29,7 @@ test('net, VAT and total equal the same sum done in bani', () => {
     const priced = lines.map(([pieces, bani]) =>
       worked({ quantity: String(pieces) }, {}, { piece: hundredths(bani) }),
     );
-    expect(billOf(priced, hundredths(percent))).toMatchObject({
+    expect(billOf(priced.map(chargeOf), hundredths(percent))).toMatchObject({
       net: hundredths(net),
       vat: hundredths(vat),
       total: hundredths(net + vat),
@@ -38,8 +38,8 @@ test('net, VAT and total equal the same sum done in bani', () => {
 });
 
 test('there is no bill with a price missing, or before a VAT rate is picked', () => {
-  expect(billOf([worked({}, {}, both), worked()], '0.21')).toBeNull();
-  expect(billOf([worked({}, {}, both)], null)).toBeNull();
+  expect(billOf([worked({}, {}, both), worked()].map(chargeOf), '0.21')).toBeNull();
+  expect(billOf([worked({}, {}, both)].map(chargeOf), null)).toBeNull();
 });
 
 test.each([

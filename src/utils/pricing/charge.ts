@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { Line } from '../calculation/line';
-import { isCounted, type CountedLine, type WorkedLine } from '../calculation/workedLine';
+import type { CountedLine } from '../calculation/workedLine';
 import { sum, toMoney, type Decimal } from '../numbers/decimal';
 import type { ListPrice, PriceBasis, UnitPrice } from './price';
 import { addVat, type Bill } from './vat';
@@ -30,8 +30,7 @@ export function chargeOf({ line, price, figures }: CountedLine): Charge | null {
 }
 
 /** Null, which reads "incomplete", while a counted line has no price or no VAT rate is picked. */
-export function billOf(lines: readonly WorkedLine[], vatRate: Decimal | null): Bill | null {
-  const charges = lines.filter(isCounted).map(chargeOf);
+export function billOf(charges: readonly (Charge | null)[], vatRate: Decimal | null): Bill | null {
   if (vatRate === null || !charges.every((charge) => charge !== null)) return null;
   return addVat(sum(charges.map(({ value }) => value)), vatRate);
 }

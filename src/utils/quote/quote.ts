@@ -1,5 +1,6 @@
-import { totalMeasure, totalsOf, weightWithPallets, type Totals } from '../calculation/totals';
+import { totalsOf, weightWithPallets, type Totals } from '../calculation/totals';
 import type { Figures } from '../calculation/figures';
+import { measuresOf, type Measures } from '../calculation/measures';
 import { isCounted, type CountedLine, type WorkedLine } from '../calculation/workedLine';
 import type { PalletSize, PalletSpecs } from '../catalog/pallet';
 import type { Product } from '../catalog/product';
@@ -35,7 +36,7 @@ interface QuoteBasis {
 
 interface BaseQuote extends Omit<QuoteBasis, 'lines'> {
   omitted: OmittedLine[];
-  totals: Totals & { m2: Decimal; m3: Decimal; weightWithPalletsKg: Decimal };
+  totals: Totals & Measures & { weightWithPalletsKg: Decimal };
 }
 
 /** Has no field for a product's price, so showing one to a customer is a type error. */
@@ -79,8 +80,7 @@ function baseQuote({ lines, ...basis }: QuoteBasis): BaseQuote {
     omitted: omittedLines(lines),
     totals: {
       ...totals,
-      m2: totalMeasure(lines, 'pcsPerM2'),
-      m3: totalMeasure(lines, 'pcsPerM3'),
+      ...measuresOf(lines.filter(isCounted)),
       weightWithPalletsKg: weightWithPallets(totals, basis.pallets),
     },
   };
@@ -100,15 +100,19 @@ export function warehouseQuote(
   vatRate: Decimal | null,
   { businessName, businessPhone, clientLabel }: Parties,
 ): WarehouseQuote {
+  const lines = basis.lines
+    .filter(isCounted)
+    .map((line) => ({ ...quoteLine(line), charge: chargeOf(line) }));
   return {
     ...baseQuote(basis),
     role: 'warehouse',
     businessName: tidy(businessName),
     businessPhone: tidy(businessPhone),
     clientLabel,
-    lines: basis.lines
-      .filter(isCounted)
-      .map((line) => ({ ...quoteLine(line), charge: chargeOf(line) })),
-    bill: billOf(basis.lines, vatRate),
+    lines,
+    bill: billOf(
+      lines.map(({ charge }) => charge),
+      vatRate,
+    ),
   };
 }

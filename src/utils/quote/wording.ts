@@ -1,4 +1,5 @@
 import sumBy from 'lodash/sumBy';
+import { measuresOf } from '../calculation/measures';
 import { palletSizeLabel } from '../catalog/pallet';
 import type { Locale } from '../locale/locale';
 import {
@@ -68,7 +69,7 @@ function lineWording(locale: Locale, line: QuoteLine, price: LineWording['price'
         ? t('quote.waste', { pieces: figures.wastePieces, percent: wastePercent })
         : '',
     pieces: number(figures.pieces),
-    measures: measuresText(locale, figures),
+    measures: measuresText(locale, measuresOf([line])),
     weight: kg(figures.weightKg),
     pallets: `${number(figures.palletsToShip)} × ${palletSizeLabel(line.palletSize)}`,
     palletSplit: palletSplitText(locale, figures),

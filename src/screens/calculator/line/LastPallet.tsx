@@ -1,6 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { DrawingView } from '../../../components/DrawingView';
 import { useLocale } from '../../../components/LocaleContext';
+import { useAfterPaint } from '../../../components/useAfterPaint';
 import { selectPalletSpecs } from '../../../store/draft/selectors';
 import { useAppSelector } from '../../../store/hooks';
 import type { PalletSize } from '../../../utils/catalog/pallet';
@@ -9,6 +11,7 @@ import { drawPallet } from '../../../utils/drawing/drawPallet';
 import { loadAlternative } from '../../../utils/locale/phrases';
 import { stackPallet } from '../../../utils/pallets/load';
 
+const WIDTH = 42;
 export const LAST_PALLET_HEIGHT = 52;
 
 interface Props {
@@ -17,15 +20,23 @@ interface Props {
   pieces: number;
 }
 
-export const LastPallet = memo(function LastPallet({ product, size, pieces }: Props): ReactElement {
+const Thumbnail = memo(function Thumbnail({ product, size, pieces }: Props): ReactElement {
   const locale = useLocale();
   const load = stackPallet(product, size, useAppSelector(selectPalletSpecs)[size], pieces);
   return (
     <DrawingView
       drawing={drawPallet(load)}
-      width={42}
+      width={WIDTH}
       height={LAST_PALLET_HEIGHT}
       label={loadAlternative(locale, load)}
     />
   );
 });
+
+export function LastPallet({ product, size, pieces }: Props): ReactElement {
+  const drawn = useAfterPaint<Props | null>(
+    useMemo(() => ({ product, size, pieces }), [product, size, pieces]),
+    null,
+  );
+  return drawn ? <Thumbnail {...drawn} /> : <View style={{ width: WIDTH }} />;
+}

@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Card } from '../../../components/Card';
-import { selectWorkedLine } from '../../../store/draft/selectors';
-import { useAppSelector } from '../../../store/hooks';
-import { selectIsWarehouse } from '../../../store/settings/selectors';
+import { layout } from '../../../components/layout';
+import type { WorkedLine } from '../../../utils/calculation/workedLine';
 import type { ShowDialog } from '../dialogs';
 import { DiscontinuedLine } from './DiscontinuedLine';
 import { KeepPieces } from './KeepPieces';
@@ -15,22 +14,22 @@ import { LineResult } from './LineResult';
 import { QuantityRow } from './QuantityRow';
 
 interface Props {
-  id: string;
+  worked: WorkedLine;
+  priced: boolean;
   show: ShowDialog;
   /** Given to the line that was just added. */
   onReveal?: (event: LayoutChangeEvent) => void;
 }
 
 // The parts take plain values where they can, so that a keystroke renders only what it changes.
-export const LineCard = memo(function LineCard({ id, show, onReveal }: Props): ReactElement | null {
-  const worked = useAppSelector((state) => selectWorkedLine(state, id));
-  const isWarehouse = useAppSelector(selectIsWarehouse);
-  if (!worked) return null;
+export const LineCard = memo(function LineCard(props: Props): ReactElement {
+  const { worked, priced, show, onReveal } = props;
   if (worked.status === 'discontinued') return <DiscontinuedLine line={worked.line} />;
 
   const { line, product } = worked;
+  const { id } = line;
   return (
-    <Card onLayout={onReveal} testID="line">
+    <Card style={layout.listItem} onLayout={onReveal} testID="line">
       <LineHeader id={id} product={product} note={line.note} show={show} />
       <QuantityRow
         line={line}
@@ -47,7 +46,7 @@ export const LineCard = memo(function LineCard({ id, show, onReveal }: Props): R
         show={show}
       />
       <LineResult worked={worked} />
-      {isWarehouse && <LinePrice worked={worked} show={show} />}
+      {priced && <LinePrice worked={worked} show={show} />}
     </Card>
   );
 });

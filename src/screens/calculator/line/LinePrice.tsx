@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
@@ -10,8 +10,36 @@ import { Touchable } from '../../../components/Touchable';
 import { isCounted, type EditableLine } from '../../../utils/calculation/workedLine';
 import { unitPriceText } from '../../../utils/locale/phrases';
 import { chargeOf, unitPriceOf } from '../../../utils/pricing/charge';
+import type { UnitPrice } from '../../../utils/pricing/price';
 import { useAppNavigation } from '../../navigation/routes';
 import type { ShowDialog } from '../dialogs';
+
+interface ButtonProps extends UnitPrice {
+  lineId: string;
+  isOwn: boolean;
+  show: ShowDialog;
+}
+
+const UnitPriceButton = memo(function UnitPriceButton(props: ButtonProps): ReactElement {
+  const { lineId, isOwn, show } = props;
+  const locale = useLocale();
+  return (
+    <Touchable
+      label={null}
+      onPress={() => show({ kind: 'override', lineId })}
+      style={[layout.row, styles.unitPrice]}
+      testID="unit-price"
+    >
+      <Icon name="pencil-outline" color="actionText" size={20} />
+      <View style={styles.texts}>
+        <Text variant="label" color="actionText">
+          {unitPriceText(locale, props)}
+        </Text>
+        <Text variant="caption">{locale.t(isOwn ? 'price.fromLine' : 'price.fromList')}</Text>
+      </View>
+    </Touchable>
+  );
+});
 
 export function LinePrice({
   worked,
@@ -20,12 +48,10 @@ export function LinePrice({
   worked: EditableLine;
   show: ShowDialog;
 }): ReactElement {
-  const locale = useLocale();
-  const { t, money } = locale;
+  const { t, money } = useLocale();
   const navigation = useAppNavigation();
   const { line } = worked;
   const unitPrice = unitPriceOf(line, worked.price);
-  const override = (): void => show({ kind: 'override', lineId: line.id });
 
   if (!unitPrice) {
     return (
@@ -37,7 +63,11 @@ export function LinePrice({
           onPress={() => navigation.navigate('PriceList', { productId: line.productId })}
           testID="set-price"
         />
-        <Chip title={t('price.own')} onPress={override} testID="unit-price" />
+        <Chip
+          title={t('price.own')}
+          onPress={() => show({ kind: 'override', lineId: line.id })}
+          testID="unit-price"
+        />
       </View>
     );
   }
@@ -45,22 +75,12 @@ export function LinePrice({
   const charge = isCounted(worked) ? chargeOf(worked) : null;
   return (
     <View style={[layout.wrap, styles.row]}>
-      <Touchable
-        label={null}
-        onPress={override}
-        style={[layout.row, styles.unitPrice]}
-        testID="unit-price"
-      >
-        <Icon name="pencil-outline" color="actionText" size={20} />
-        <View style={styles.texts}>
-          <Text variant="label" color="actionText">
-            {unitPriceText(locale, unitPrice)}
-          </Text>
-          <Text variant="caption">
-            {t(line.unitPriceOverride ? 'price.fromLine' : 'price.fromList')}
-          </Text>
-        </View>
-      </Touchable>
+      <UnitPriceButton
+        {...unitPrice}
+        lineId={line.id}
+        isOwn={line.unitPriceOverride !== null}
+        show={show}
+      />
       {charge && (
         <Text variant="heading" style={layout.endText} testID="line-value">
           {money(charge.value)}

@@ -7,8 +7,12 @@ import { useLocale } from '../../../components/LocaleContext';
 import { Select } from '../../../components/Select';
 import { Text } from '../../../components/Text';
 import { colors, space } from '../../../components/theme';
-import type { Figures } from '../../../utils/calculation/figures';
-import { isCounted, type EditableLine } from '../../../utils/calculation/workedLine';
+import { measuresOf } from '../../../utils/calculation/measures';
+import {
+  isCounted,
+  type CountedLine,
+  type EditableLine,
+} from '../../../utils/calculation/workedLine';
 import { palletSizeLabel, type PalletSize } from '../../../utils/catalog/pallet';
 import type { Product } from '../../../utils/catalog/product';
 import { dotted, measuresText, palletSplitText } from '../../../utils/locale/phrases';
@@ -37,25 +41,20 @@ const SizeSelect = memo(function SizeSelect({ id, product, size }: SizeProps): R
   );
 });
 
-function Count({ figures }: { figures: Figures }): ReactElement {
+function Count({ worked }: { worked: CountedLine }): ReactElement {
   const locale = useLocale();
   const { t, number, kg } = locale;
-  const { pieces, wastePieces, weightKg } = figures;
+  const { pieces, wastePieces, weightKg } = worked.figures;
   return (
     <>
-      <View style={layout.spread}>
-        <Answer
-          figure={number(pieces)}
-          noun={t('noun.pieces', { count: pieces })}
-          testID="pieces"
-        />
+      <Answer figure={number(pieces)} noun={t('noun.pieces', { count: pieces })} testID="pieces">
         <Text variant="heading" testID="line-kg">
           {kg(weightKg)}
         </Text>
-      </View>
+      </Answer>
       <Text variant="caption" testID="measures">
         {dotted(
-          measuresText(locale, figures),
+          measuresText(locale, measuresOf([worked])),
           wastePieces > 0 && t('waste.included', { pieces: wastePieces }),
         )}
       </Text>
@@ -74,7 +73,11 @@ export function LineResult({ worked }: { worked: EditableLine }): ReactElement {
 
   return (
     <View style={cardStyles.well}>
-      {figures ? <Count figures={figures} /> : <Text color="muted">{t('line.leftOut')}</Text>}
+      {isCounted(worked) ? (
+        <Count worked={worked} />
+      ) : (
+        <Text color="muted">{t('line.leftOut')}</Text>
+      )}
       <View style={[layout.row, styles.pallets]}>
         {figures && (
           <LastPallet
