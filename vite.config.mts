@@ -56,7 +56,11 @@ export default defineConfig(({ mode }) => ({
     outDir: '../build/browser',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: lenient,
+    rolldownOptions: {
+      ...lenient,
+      onLog: (level, log, report) =>
+        log.code === 'SHIMMED_EXPORT' ? undefined : report(level, log),
+    },
   },
   server: serving,
   preview: serving,

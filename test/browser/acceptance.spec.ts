@@ -53,7 +53,7 @@ test('6. missing price', async ({ app }) => {
   );
 });
 
-test('7. saving and deleting orders', async ({ app, page }) => {
+test('7. saving and deleting orders', async ({ app }) => {
   await app.start('warehouse');
   await app.tap('new-order');
   await app.add('wall-20', '100');
@@ -61,11 +61,7 @@ test('7. saving and deleting orders', async ({ app, page }) => {
   await app.tap('tab-orders');
   await expect(app.id('order')).toContainText(/Site A.*incomplete.*100 pieces.*Draft/);
 
-  const { x, y, width } = await app.id('order').boundingBox();
-  await page.mouse.move(x + width - 30, y + 30);
-  await page.mouse.down();
-  await page.mouse.move(x + 100, y + 30, { steps: 12 });
-  await page.mouse.up();
+  await app.swipeLeft(app.id('order'), 200);
   await expect(app.text('The order for “Site A” will be deleted')).toBeVisible();
   await app.tap('confirm');
   await expect(app.text('No saved orders')).toBeVisible();

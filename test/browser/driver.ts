@@ -38,6 +38,13 @@ export function drive(page) {
       await select.click();
       await app.tap(`option-${value}`);
     },
+    async swipeLeft(row, distance) {
+      const { x, y, width } = await row.boundingBox();
+      await page.mouse.move(x + width - 30, y + 30);
+      await page.mouse.down();
+      await page.mouse.move(x + width - 30 - distance, y + 30, { steps: 12 });
+      await page.mouse.up();
+    },
     async setPrices(prices) {
       await app.tap('tab-settings', 'open-price-list');
       await id('vat-19').or(id('price-wall-20')).waitFor();

@@ -7,6 +7,7 @@ export async function printedPdf({ page }) {
   await sheet.setContent(await frame.getAttribute('srcdoc'));
   const scripts = await sheet.locator('script').count();
   const drawings = await sheet.locator('svg').count();
+  const pageText = await sheet.locator('body').innerText();
   const bytes = await sheet.pdf({ preferCSSPageSize: true });
   await sheet.close();
 
@@ -17,6 +18,7 @@ export async function printedPdf({ page }) {
     bytes,
     pages,
     text: pages.join(' '),
+    pageText,
     size,
     scripts,
     drawings,

@@ -125,3 +125,28 @@ test('a customer sees no price or order, and switching back finds them all', asy
   await app.tap('back', 'tab-settings', 'change-role', 'role-warehouse');
   await expect(app.id('order')).toContainText(/Șantier.*70\.03 RON/);
 });
+
+test("a line saved without a price takes today's on request, and the others keep theirs", async ({
+  app,
+}) => {
+  await app.start('warehouse');
+  await app.setPrices({ 'price-wall-20': '5' });
+  await app.add('wall-20', '10');
+  await app.add('wall-15', '10');
+  await app.saveAs('Site A');
+  await app.setPrices({ 'price-wall-20': '9', 'price-wall-15': '4' });
+  await app.tap('use-todays-price');
+  await expect(app.id('line-value')).toHaveText(['50.00 RON', '40.00 RON']);
+});
+
+test('a short swipe neither deletes nor opens an order, and a tap then opens it', async ({
+  app,
+  page,
+}) => {
+  await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 1 }));
+  await app.swipeLeft(app.id('order'), 50);
+  await page.waitForTimeout(1000);
+  await expect(app.id(/^(confirm|line)$/)).toHaveCount(0);
+  await app.tap('order');
+  await expect(app.id('line')).toHaveCount(1);
+});

@@ -78,9 +78,14 @@ export const openOrder =
     return true;
   };
 
-export const updateToTodaysPrices = (): AppThunk => (dispatch, getState) => {
-  const before = selectDraft(getState());
-  dispatch(inDraftOf('warehouse', draftRepriced(atTodaysPrices(before, selectToday(getState())))));
-  const undo = [inDraftOf('warehouse', draftRepriced(before))];
-  dispatch(noticeShown({ message: 'orders.repriced', action: { kind: 'undo', undo } }));
-};
+/** Updates the whole order, or with a `lineId` that line's list price alone. */
+export const updateToTodaysPrices =
+  (lineId?: string): AppThunk =>
+  (dispatch, getState) => {
+    const before = selectDraft(getState());
+    const all = atTodaysPrices(before, selectToday(getState()));
+    const one = { vatRate: before.vatRate, lines: all.lines.filter(({ id }) => id === lineId) };
+    dispatch(inDraftOf('warehouse', draftRepriced(lineId ? one : all)));
+    const undo = [inDraftOf('warehouse', draftRepriced(before))];
+    dispatch(noticeShown({ message: 'orders.repriced', action: { kind: 'undo', undo } }));
+  };

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { layout } from '../../../components/layout';
 import { useLocale } from '../../../components/LocaleContext';
@@ -11,8 +10,8 @@ import { isCounted, type EditableLine } from '../../../utils/calculation/workedL
 import { unitPriceText } from '../../../utils/locale/phrases';
 import { chargeOf, unitPriceOf } from '../../../utils/pricing/charge';
 import type { UnitPrice } from '../../../utils/pricing/price';
-import { useAppNavigation } from '../../navigation/routes';
 import type { ShowDialog } from '../dialogs';
+import { MissingPrice } from './MissingPrice';
 
 interface ButtonProps extends UnitPrice {
   lineId: string;
@@ -48,29 +47,10 @@ export function LinePrice({
   worked: EditableLine;
   show: ShowDialog;
 }): ReactElement {
-  const { t, money } = useLocale();
-  const navigation = useAppNavigation();
+  const { money } = useLocale();
   const { line } = worked;
   const unitPrice = unitPriceOf(line, worked.price);
-
-  if (!unitPrice) {
-    return (
-      <View style={layout.wrap}>
-        <Chip
-          active
-          icon="tag-outline"
-          title={t('price.missing')}
-          onPress={() => navigation.navigate('PriceList', { productId: line.productId })}
-          testID="set-price"
-        />
-        <Chip
-          title={t('price.own')}
-          onPress={() => show({ kind: 'override', lineId: line.id })}
-          testID="unit-price"
-        />
-      </View>
-    );
-  }
+  if (!unitPrice) return <MissingPrice line={line} show={show} />;
 
   const charge = isCounted(worked) ? chargeOf(worked) : null;
   return (

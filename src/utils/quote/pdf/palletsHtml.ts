@@ -12,7 +12,7 @@ import type { Quote } from '../quote';
 import { html, type Markup } from './html';
 
 const FIGURES_A_ROW = 4;
-const STAGE_MM = 36;
+const STAGE_MM = 32;
 
 interface Figure extends PalletGroup {
   drawing: Drawing;
@@ -25,7 +25,9 @@ function figureHtml(figure: Figure, scale: number, locale: Locale): Markup {
   const size = `width:${(drawing.width * scale).toFixed(1)}mm;height:${(drawing.height * scale).toFixed(1)}mm`;
   const group = locale.t('pallets.group', { pallets: count, count: load.blocks.length });
   return html`<figure>
-    <div class="stage"><div style="${size}">${{ markup: drawingToSvg(drawing) }}</div></div>
+    <div class="stage" style="height:${STAGE_MM}mm">
+      <div style="${size}">${{ markup: drawingToSvg(drawing) }}</div>
+    </div>
     <figcaption>
       <b>${title}</b>
       <p>${dotted(group, palletSizeLabel(load.size))}</p>
@@ -54,7 +56,7 @@ function sharingHtml({ lines, pallets }: Quote, locale: Locale): Markup[] {
     palletSize,
     pieces: figures.pieces,
   }));
-  const { saved, shared } = planSharing(items, pallets);
+  const { saved, shared, replaced } = planSharing(items, pallets);
   const figures = shared.map((pallet) => {
     const { drawing, title, steps } = showSharedPallet(pallet, locale);
     const legend = steps.map(
@@ -63,8 +65,9 @@ function sharingHtml({ lines, pallets }: Quote, locale: Locale): Markup[] {
     );
     return { ...pallet, drawing, title, legend };
   });
+  const positions = replaced.map((index) => index + 1).join(', ');
   const heading = html`<h2>${t('pallets.save', { count: saved })}</h2>
-    <small>${t('pallets.sharingNote')}</small>`;
+    <small>${t('pallets.replaces', { lines: positions })} ${t('pallets.sharingNote')}</small>`;
   return galleryHtml(heading, figures, locale);
 }
 

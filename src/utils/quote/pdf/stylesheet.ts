@@ -2,7 +2,7 @@ import type { Markup } from './html';
 
 export const stylesheet: Markup = {
   markup: `
-@page { size: A4; margin: 14mm; }
+@page { size: A4; margin: 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; color: #57534e; } }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body {
   font: 9.5pt/1.35 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
@@ -39,8 +39,9 @@ th { font-size: 8.5pt; color: #57534e; vertical-align: bottom; border-bottom: 1p
 
 .drawings { padding-top: 5mm; }
 .row { display: flex; }
+small + .row { margin-top: 3mm; }
 figure { width: 25%; padding: 0 2mm; text-align: center; font-size: 8.5pt; }
-.stage { height: 36mm; margin-bottom: 1.5mm; display: flex; align-items: flex-end; justify-content: center; }
+.stage { margin-bottom: 1.5mm; display: flex; align-items: flex-end; justify-content: center; }
 .stage svg { display: block; width: 100%; height: 100%; }
 .swatch { display: inline-block; width: 2.4mm; height: 2.4mm; border: 0.5pt solid #57534e; }
 footer { margin-top: 6mm; padding-top: 2mm; border-top: 0.5pt solid #d6d3d1; }
