@@ -58,6 +58,7 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
       ...lenient,
+      checks: { eval: false },
       onLog: (level, log, report) =>
         log.code === 'SHIMMED_EXPORT' ? undefined : report(level, log),
     },

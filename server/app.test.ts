@@ -1,3 +1,4 @@
+import { pino } from 'pino';
 import { ambiguousReply, foundReply } from '../src/services/shipping/wire';
 import { buildApp } from './app';
 import { createEstimator } from './estimator';
@@ -8,9 +9,11 @@ const estimator = createEstimator(loadGeodata(), [21.23, 45.75]);
 
 async function serve(environment = {}, estimate = estimator) {
   const log = [];
-  const app = await buildApp(estimate, readSettings(environment), {
-    write: (line) => log.push(line),
-  });
+  const app = await buildApp(
+    estimate,
+    readSettings(environment),
+    pino({}, { write: (line) => log.push(line) }),
+  );
   const post = (payload, { headers = {}, ...options } = {}) =>
     app.inject({
       method: 'POST',

@@ -1,8 +1,9 @@
-import rateLimit from '@fastify/rate-limit';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
 import { ESTIMATE_PATH, estimateRequest } from '../src/services/shipping/wire';
 import type { Estimator } from './estimator';
-import { handleError, MAX_BODY_BYTES, refuse } from './refusals';
+import { errorHandler, MAX_BODY_BYTES, refuse } from './refusals';
 import type { Settings } from './settings';
 
 /** The app gives up after as long. */
@@ -20,14 +21,11 @@ function encode(body: object): Buffer {
 export async function buildApp(
   estimate: Estimator,
   { TRUST_PROXY, RATE_LIMIT_PER_MINUTE }: Settings,
-  log: { write(line: string): void },
+  log: Logger,
 ): Promise<FastifyInstance> {
+  const handleError = errorHandler(log);
+  // Fastify's own logger stays off: its request lines hold the client's IP address and the query.
   const app = Fastify({
-    logger: { stream: log },
-    // Fastify's request lines hold the client's IP address and the query string.
-    logController: new LogController({ disableRequestLogging: true }),
-    // With no request lines, a logger for each request would only cost time and memory.
-    childLoggerFactory: (logger) => logger,
     // Fastify's own `true` believes the whole of X-Forwarded-For, whose start the client writes.
     trustProxy: TRUST_PROXY === true ? (_address, hop) => hop === 0 : TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
@@ -44,6 +42,8 @@ export async function buildApp(
   await app.register(rateLimit, {
     max: RATE_LIMIT_PER_MINUTE,
     timeWindow: 60_000,
+    // The default, without its costly IPv6 test on addresses that cannot be one.
+    keyGenerator: ({ ip }) => (ip.includes(':') ? normalizeIP(ip) : ip),
     // Despite the option's name, these are the headers of replies within the limit.
     addHeadersOnExceeding: {
       'x-ratelimit-limit': false,

@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { pino } from 'pino';
 import { parseConfig } from '../src/db/manufacturer/configSchema';
 import configFile from '../src/db/manufacturer/config.json';
 import { buildApp } from './app';
@@ -13,13 +14,15 @@ async function start(): Promise<void> {
   const settings = readSettings(process.env);
   const { originLng, originLat } = parseConfig(configFile).shipping;
   const estimate = createEstimator(loadGeodata(), [originLng, originLat]);
-  const app = await buildApp(estimate, settings, process.stdout);
+  const log = pino(process.stdout);
+  const app = await buildApp(estimate, settings, log);
 
   closeWithGrace({ delay: GRACE_MS }, async ({ signal, err }) => {
-    app.log[err ? 'error' : 'info']({ signal, err }, 'Stopping');
+    log[err ? 'error' : 'info']({ signal, err }, 'Stopping');
     await app.close();
   });
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  const address = await app.listen({ host: settings.HOST, port: settings.PORT });
+  log.info(`Server listening at ${address}`);
 }
 
 start().catch((error: Error) => {

@@ -1,4 +1,5 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Logger } from 'pino';
 
 export const MAX_BODY_BYTES = 4096;
 
@@ -26,13 +27,11 @@ function traceOf({ name, message, stack = '' }: Error): { type: string; frames: 
   return { type: name, frames: frames.map((frame) => frame.trim()) };
 }
 
-export function handleError(
-  error: FastifyError,
-  request: FastifyRequest,
-  reply: FastifyReply,
-): void {
-  const status = error.statusCode ?? 500;
-  if (status < 500) return refuse(reply, status in REFUSALS ? (status as RefusalStatus) : 400);
-  request.log.error(traceOf(error), 'request failed');
-  refuse(reply, 500);
-}
+export const errorHandler =
+  (log: Logger) =>
+  (error: FastifyError, _request: FastifyRequest, reply: FastifyReply): void => {
+    const status = error.statusCode ?? 500;
+    if (status < 500) return refuse(reply, status in REFUSALS ? (status as RefusalStatus) : 400);
+    log.error(traceOf(error), 'request failed');
+    refuse(reply, 500);
+  };

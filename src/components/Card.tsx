@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Heading } from './Heading';
+import { layout } from './layout';
 import { colors, radius, space } from './theme';
 
 export function Card({
@@ -10,7 +11,7 @@ export function Card({
   ...props
 }: ViewProps & { title?: string }): ReactElement {
   return (
-    <View style={[cardStyles.card, style]} {...props}>
+    <View style={[cardStyles.card, layout.listItem, style]} {...props}>
       {title !== undefined && <Heading>{title}</Heading>}
       {children}
     </View>

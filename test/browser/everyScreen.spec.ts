@@ -2,16 +2,16 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './driver';
 import { TOURS } from './tour';
 
-/** Runs in the page: text that leaves the screen or is a bare key, and targets under 48 px. */
+/** Runs in the page: whatever reaches the screen's edge, bare keys, and targets under 48 px. */
 function layoutFaults() {
   const shown = (selector) =>
     [...document.querySelectorAll(selector)].filter(
       (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'),
     );
   const texts = shown('[dir="auto"]');
-  const clipped = texts.filter((text) => {
-    const { left, right } = text.getBoundingClientRect();
-    return left < 0 || right > innerWidth;
+  const clipped = [...texts, ...shown('[data-testid="line"]')].filter((element) => {
+    const { left, right } = element.getBoundingClientRect();
+    return left <= 0 || right >= innerWidth;
   });
   const untranslated = texts.filter(({ textContent }) => /{{|^[a-z]+(\.\w+)+$/.test(textContent));
   const small = shown('button, input, [role="switch"], [role="radio"], [role="tab"]').filter(

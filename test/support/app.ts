@@ -25,7 +25,7 @@ export function filesWith(changes = {}) {
 
 let clock = Date.parse('2027-01-07T10:00:00Z');
 
-export const servicesWith = (overrides) => ({
+const servicesWith = (overrides) => ({
   device: {
     appVersion: '1.0.0',
     languageTags: () => ['en'],

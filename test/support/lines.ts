@@ -18,7 +18,7 @@ export const aProduct = (fields = {}) => ({
   ...fields,
 });
 
-export const aLine = (fields = {}) => ({
+const aLine = (fields = {}) => ({
   ...LINE_DEFAULTS,
   id: 'line',
   productId: 'block',

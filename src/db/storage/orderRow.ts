@@ -21,7 +21,7 @@ export function packOrder(order: Order): unknown {
   return { ...order, lines, terms: table };
 }
 
-export const orderRow: z.ZodType<Order> = z
+const unpacked: z.ZodType<Order> = z
   .object({
     id: z.string(),
     clientLabel: z.string(),
@@ -37,5 +37,11 @@ export const orderRow: z.ZodType<Order> = z
   )
   .transform(({ terms: table, lines, ...order }) => ({
     ...order,
-    lines: lines.map((line) => ({ ...line, savedTerms: table[line.savedTerms ?? -1] ?? null })),
+    lines: lines.map((line) =>
+      Object.assign(line as Omit<typeof line, 'savedTerms'>, {
+        savedTerms: table[line.savedTerms ?? -1] ?? null,
+      }),
+    ),
   }));
+
+export const orderRow = z.compile(unpacked);

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Card } from '../../components/Card';
 import { FactList } from '../../components/FactList';
-import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { useAfterPaint } from '../../components/useAfterPaint';
 import { selectBill, selectWorkedLines } from '../../store/draft/selectors';
@@ -23,7 +22,7 @@ const Facts = memo(function Facts({
   const { t, number } = locale;
   const { m2, m3 } = measuresOf(lines.filter(isCounted));
   return (
-    <Card style={layout.listItem} testID="more-totals">
+    <Card testID="more-totals">
       <FactList
         facts={[
           { label: t('calculator.totalArea'), value: `${number(m2, 2)} m²` },

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useLocale } from '../../components/LocaleContext';
-import { ScrollPage } from '../../components/ScrollPage';
+import { ReadingPage } from '../../components/ReadingPage';
 import { selectDraft, selectLines } from '../../store/draft/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectOpenOrder } from '../../store/orders/selectors';
@@ -60,11 +60,11 @@ export function CalculatorScreen(): ReactElement {
       {hasLines ? (
         <LineList key={draftId} show={show} />
       ) : (
-        <ScrollPage>
+        <ReadingPage>
           <EmptyState icon="wall" title={t('calculator.empty')} message={t('calculator.emptyHint')}>
             {addProduct}
           </EmptyState>
-        </ScrollPage>
+        </ReadingPage>
       )}
       {dialog &&
         ('lineId' in dialog ? (

@@ -2,7 +2,7 @@ import { memo, useCallback, useRef, type ReactElement, type RefObject } from 're
 import type { LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { layout } from '../../components/layout';
-import { ScrollPage } from '../../components/ScrollPage';
+import { FormPage } from '../../components/FormPage';
 import { space } from '../../components/theme';
 import { useGrowingCount } from '../../components/useGrowingCount';
 import { selectWorkedLines } from '../../store/draft/selectors';
@@ -62,9 +62,9 @@ function Cards({ page, show }: CardsProps): ReactElement {
 export const LineList = memo(function LineList({ show }: { show: ShowDialog }): ReactElement {
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   return (
-    <ScrollPage ref={page} roomBelowField={FIELD_TO_RESULT} contentContainerStyle={layout.longList}>
+    <FormPage ref={page} roomBelowField={FIELD_TO_RESULT} contentContainerStyle={layout.longList}>
       <OlderPricesBanner />
       <Cards page={page} show={show} />
-    </ScrollPage>
+    </FormPage>
   );
 });

@@ -4,7 +4,7 @@ import { useLocale } from '../../components/LocaleContext';
 import { MenuItem } from '../../components/MenuItem';
 import { Sheet } from '../../components/Sheet';
 import { TextPrompt } from '../../components/TextPrompt';
-import { selectWorkedLine } from '../../store/draft/selectors';
+import { selectEditableLine } from '../../store/draft/selectors';
 import { duplicateLine } from '../../store/draft/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { LineEdit } from '../../utils/calculation/editLine';
@@ -25,8 +25,8 @@ export function LineSheet({
   const { t, language } = useLocale();
   const dispatch = useAppDispatch();
   const edit = useEditLine(lineId);
-  const worked = useAppSelector((state) => selectWorkedLine(state, lineId));
-  if (!worked || worked.status === 'discontinued') return null;
+  const worked = useAppSelector((state) => selectEditableLine(state, lineId));
+  if (!worked) return null;
 
   const { line, product } = worked;
   const close = (): void => show(null);

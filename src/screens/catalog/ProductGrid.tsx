@@ -6,7 +6,7 @@ import { Heading } from '../../components/Heading';
 import { layout, useIsNarrow } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { ProductImage } from '../../components/ProductImage';
-import { ScrollPage } from '../../components/ScrollPage';
+import { ReadingPage } from '../../components/ReadingPage';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
@@ -51,7 +51,7 @@ export function ProductGrid(props: Props): ReactElement {
   const kinds = PRODUCT_KINDS.filter((kind) => products.some((product) => product.kind === kind));
 
   return (
-    <ScrollPage>
+    <ReadingPage>
       {sample && <Text variant="caption">{t('catalog.sample')}</Text>}
       {kinds.map((kind) => (
         <View key={kind} style={layout.stack}>
@@ -69,7 +69,7 @@ export function ProductGrid(props: Props): ReactElement {
           ))}
         </View>
       ))}
-    </ScrollPage>
+    </ReadingPage>
   );
 }
 

@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useLocale } from '../../components/LocaleContext';
-import { ScrollPage } from '../../components/ScrollPage';
+import { ReadingPage } from '../../components/ReadingPage';
 import { colors } from '../../components/theme';
 import type { LaunchFailure } from '../../store/openStore';
 
@@ -18,7 +18,7 @@ export function StoppedScreen({ cause, onRetry }: Props): ReactElement {
   const message = cause.kind === 'badData' ? cause.faults : t(`launch.${cause.kind}.message`);
   return (
     <SafeAreaView style={styles.page}>
-      <ScrollPage>
+      <ReadingPage>
         <EmptyState
           icon="alert-circle-outline"
           title={t(`launch.${cause.kind}.title`)}
@@ -26,7 +26,7 @@ export function StoppedScreen({ cause, onRetry }: Props): ReactElement {
         >
           <Button title={t('common.retry')} onPress={onRetry} testID="retry" />
         </EmptyState>
-      </ScrollPage>
+      </ReadingPage>
     </SafeAreaView>
   );
 }

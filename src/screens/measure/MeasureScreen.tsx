@@ -1,18 +1,18 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { ScrollPage } from '../../components/ScrollPage';
+import { FormPage } from '../../components/FormPage';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { changeLine } from '../../store/draft/changeLine';
 import {
+  applyMeasurement,
   selectIsMeasuring,
-  selectMeasurement,
+  selectWorking,
   stopMeasuring,
-  workingOf,
 } from '../../store/draft/measuring';
-import { selectWorkedLine } from '../../store/draft/selectors';
+import { selectEditableLine } from '../../store/draft/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RowKind } from '../../utils/measuring/measurement';
 import type { ScreenProps } from '../navigation/routes';
@@ -32,9 +32,9 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>): Re
   const { lineId } = route.params;
   const { t } = useLocale();
   const dispatch = useAppDispatch();
-  const worked = useAppSelector((state) => selectWorkedLine(state, lineId));
-  const measurement = useAppSelector((state) => selectMeasurement(state, lineId));
+  const worked = useAppSelector((state) => selectEditableLine(state, lineId));
   const changed = useAppSelector((state) => selectIsMeasuring(state, lineId));
+  const usable = useAppSelector((state) => selectWorking(state, lineId)?.problem === null);
   const [tried, setTried] = useState(false);
   const [exit, setExit] = useState<'asking' | 'leaving' | null>(null);
 
@@ -43,19 +43,18 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>): Re
     if (exit === 'leaving') navigation.goBack();
   }, [exit, navigation]);
 
-  if (!measurement || !worked || worked.status === 'discontinued') return null;
+  if (!worked) return null;
   const { line, product } = worked;
   const subject = product.kind === 'pillar' ? 'pillars' : 'walls';
-  const working = workingOf(measurement, product);
 
   function leave(): void {
     dispatch(stopMeasuring());
     setExit('leaving');
   }
-  const accept = (): void => {
-    setTried(true);
-    if (dispatch(changeLine(lineId, { kind: 'measurement', measurement }))) leave();
-  };
+  function accept(): void {
+    if (dispatch(applyMeasurement(lineId))) leave();
+    else setTried(true);
+  }
 
   return (
     <Screen
@@ -63,31 +62,23 @@ export function MeasureScreen({ route, navigation }: ScreenProps<'Measure'>): Re
       footerAboveKeyboard
       footer={
         <>
-          <WorkingSummary working={working} line={line} product={product} tried={tried} />
+          <WorkingSummary line={line} product={product} tried={tried} />
           <Button title={t(`measure.${subject}.use`)} onPress={accept} testID="use-area" />
         </>
       }
     >
-      <ScrollPage roomBelowField={ROOM_BELOW_FIELD}>
+      <FormPage roomBelowField={ROOM_BELOW_FIELD} contentContainerStyle={layout.longList}>
         {SECTIONS[subject].map((kind) => (
-          <RowSection
-            key={kind}
-            kind={kind}
-            lineId={lineId}
-            product={product}
-            measurement={measurement}
-            tooLarge={kind === 'opening' && working.problem === 'openingsTooLarge'}
-            tried={tried}
-          />
+          <RowSection key={kind} kind={kind} lineId={lineId} product={product} tried={tried} />
         ))}
-      </ScrollPage>
+      </FormPage>
       {exit === 'asking' && (
         <Sheet title={t('measure.leaveTitle')} onClose={() => setExit(null)}>
           <Text color="muted">{t('measure.leaveWarning')}</Text>
-          {working.problem ? (
-            <Button title={t('measure.keepEditing')} onPress={() => setExit(null)} />
-          ) : (
+          {usable ? (
             <Button title={t(`measure.${subject}.use`)} onPress={accept} testID="confirm" />
+          ) : (
+            <Button title={t('measure.keepEditing')} onPress={() => setExit(null)} />
           )}
           <Button variant="outline" title={t('common.discard')} onPress={leave} testID="discard" />
         </Sheet>

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
@@ -9,19 +10,21 @@ import { useLocale } from '../../components/LocaleContext';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { Toggle } from '../../components/Toggle';
-import { appendRow, setWholeCourses } from '../../store/draft/measuring';
-import { useAppDispatch } from '../../store/hooks';
+import {
+  appendRow,
+  selectMeasurement,
+  selectWorking,
+  setWholeCourses,
+} from '../../store/draft/measuring';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Product } from '../../utils/catalog/product';
-import type { Measurement, RowKind, RowTemplate } from '../../utils/measuring/measurement';
+import type { RowKind, RowTemplate } from '../../utils/measuring/measurement';
 import { MeasureRow } from './MeasureRow';
 
 interface Props {
   kind: RowKind;
   lineId: string;
   product: Product;
-  measurement: Measurement;
-  /** These are openings, and they leave no wall. */
-  tooLarge: boolean;
   tried: boolean;
 }
 
@@ -52,11 +55,38 @@ const SectionHeader = memo(function SectionHeader({
   );
 });
 
-export function RowSection({ kind, measurement, tooLarge, ...shared }: Props): ReactElement {
+const CoursesSwitch = memo(function CoursesSwitch({
+  lineId,
+  on,
+}: {
+  lineId: string;
+  on: boolean;
+}): ReactElement {
   const { t } = useLocale();
   const dispatch = useAppDispatch();
-  const { wholeCourses } = measurement;
-  const rows = measurement.rows.filter((row) => row.kind === kind);
+  return (
+    <Toggle
+      title={t('measure.wholeCourses')}
+      value={on}
+      onChange={(value) => dispatch(setWholeCourses(lineId, value))}
+      testID="whole-courses"
+    />
+  );
+});
+
+export function RowSection({ kind, ...shared }: Props): ReactElement {
+  const { t } = useLocale();
+  const { lineId } = shared;
+  const wholeCourses = useAppSelector(
+    (state) => selectMeasurement(state, lineId)?.wholeCourses ?? false,
+  );
+  const rows = useAppSelector(
+    (state) => selectMeasurement(state, lineId)?.rows.filter((row) => row.kind === kind) ?? [],
+    shallowEqual,
+  );
+  const tooLarge = useAppSelector(
+    (state) => kind === 'opening' && selectWorking(state, lineId)?.problem === 'openingsTooLarge',
+  );
   return (
     <Card>
       <SectionHeader kind={kind} lineId={shared.lineId} />
@@ -73,14 +103,7 @@ export function RowSection({ kind, measurement, tooLarge, ...shared }: Props): R
       {tooLarge && (
         <ErrorText testID="openings-error">{t('measure.problem.openingsTooLarge')}</ErrorText>
       )}
-      {kind === 'wall' && (
-        <Toggle
-          title={t('measure.wholeCourses')}
-          value={wholeCourses}
-          onChange={(on) => dispatch(setWholeCourses(shared.lineId, on))}
-          testID="whole-courses"
-        />
-      )}
+      {kind === 'wall' && <CoursesSwitch lineId={lineId} on={wholeCourses} />}
     </Card>
   );
 }

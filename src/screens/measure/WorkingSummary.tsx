@@ -4,21 +4,24 @@ import { ErrorText } from '../../components/ErrorText';
 import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { Text } from '../../components/Text';
+import { selectWorking } from '../../store/draft/measuring';
+import { useAppSelector } from '../../store/hooks';
 import { toPieces } from '../../utils/calculation/convert';
 import type { Line } from '../../utils/calculation/line';
 import type { Product } from '../../utils/catalog/product';
-import type { Working } from '../../utils/measuring/working';
 
 interface Props {
-  working: Working;
   line: Line;
   product: Product;
   /** The user has tried to use the result, so say what stands in the way. */
   tried: boolean;
 }
 
-export function WorkingSummary({ working, line, product, tried }: Props): ReactElement {
+export function WorkingSummary({ line, product, tried }: Props): ReactElement | null {
   const { t, number, language } = useLocale();
+  const working = useAppSelector((state) => selectWorking(state, line.id));
+  if (!working) return null;
+
   const { amounts, quantity, unit, problem } = working;
   const percent = line.wastePercent;
   const count = toPieces(quantity, { ...line, unit }, product, percent);

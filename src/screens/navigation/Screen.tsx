@@ -41,6 +41,7 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const inTabs = tabBarHeight !== undefined;
   const belowFooter = tabBarHeight ?? bottom;
+  const bar = footer ? <BottomBar>{footer}</BottomBar> : null;
 
   return (
     <View style={[layout.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -54,19 +55,13 @@ export function Screen({
       </WhileFocused>
       <View style={layout.fill}>{children}</View>
       <WhileFocused>
-        <NoticeToast
-          heightBelow={belowFooter + (footerAboveKeyboard || !footer ? 0 : footerHeight)}
-        />
+        <NoticeToast heightBelow={belowFooter + footerHeight} />
       </WhileFocused>
-      {footer ? (
-        <KeyboardStickyView
-          enabled={footerAboveKeyboard}
-          offset={{ opened: belowFooter }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          <BottomBar>{footer}</BottomBar>
-        </KeyboardStickyView>
-      ) : null}
+      {footerAboveKeyboard ? (
+        <KeyboardStickyView offset={{ opened: belowFooter }}>{bar}</KeyboardStickyView>
+      ) : (
+        <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{bar}</View>
+      )}
       {!inTabs && (
         <View style={{ height: bottom, backgroundColor: footer ? colors.bar : colors.page }} />
       )}

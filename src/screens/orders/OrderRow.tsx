@@ -1,4 +1,4 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
@@ -33,10 +33,17 @@ export const OrderRow = memo(function OrderRow({
   const dispatch = useAppDispatch();
   // Letting go of a swipe also counts as a press, which must not open the order.
   const [swiping, setSwiping] = useState(false);
+  // The handler stays the same when a search refills the row, so that its gesture is not rebuilt.
+  const latest = useRef(order);
+  useLayoutEffect(() => {
+    latest.current = order;
+  });
   const onPhase = useCallback(
     (phase: SwipePhase) =>
-      phase === 'swipedAway' ? show({ kind: 'delete', order }) : setSwiping(phase === 'started'),
-    [order, show],
+      phase === 'swipedAway'
+        ? show({ kind: 'delete', order: latest.current })
+        : setSwiping(phase === 'started'),
+    [show],
   );
   const { id, clientLabel, status } = order;
   const { totals, bill } = summaryOf(order);

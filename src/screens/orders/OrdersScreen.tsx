@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useLocale } from '../../components/LocaleContext';
-import { ScrollPage } from '../../components/ScrollPage';
+import { ReadingPage } from '../../components/ReadingPage';
 import { Sheet } from '../../components/Sheet';
 import { space } from '../../components/theme';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -49,7 +49,7 @@ export function OrdersScreen(): ReactElement {
       {hasOrders ? (
         <OrderSearch onOpen={open} show={show} />
       ) : (
-        <ScrollPage>
+        <ReadingPage>
           <EmptyState
             icon="clipboard-text-outline"
             title={t('orders.empty')}
@@ -57,7 +57,7 @@ export function OrdersScreen(): ReactElement {
           >
             {newOrder}
           </EmptyState>
-        </ScrollPage>
+        </ReadingPage>
       )}
       {dialog && <OrderSheet dialog={dialog} show={show} />}
       {waiting && (

@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Answer } from '../../components/Answer';
 import { Card } from '../../components/Card';
 import { ErrorText } from '../../components/ErrorText';
+import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { ScrollPage } from '../../components/ScrollPage';
+import { ReadingPage } from '../../components/ReadingPage';
 import { Text } from '../../components/Text';
 import { useAfterPaint } from '../../components/useAfterPaint';
 import { useGrowingCount } from '../../components/useGrowingCount';
@@ -70,10 +71,10 @@ export function PalletsScreen(): ReactElement {
   const painted = useAfterPaint(true, false);
   return (
     <Screen title={t('pallets.title')}>
-      <ScrollPage tabIndex={0}>
+      <ReadingPage contentContainerStyle={layout.longList}>
         <Overview />
         {painted && <Drawings />}
-      </ScrollPage>
+      </ReadingPage>
     </Screen>
   );
 }

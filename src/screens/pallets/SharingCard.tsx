@@ -12,6 +12,8 @@ import { dotted, loadAlternative, loadText } from '../../utils/locale/phrases';
 import type { SharedPallet, SharingPlan } from '../../utils/pallets/sharing';
 import { showSharedPallet } from '../../utils/quote/sharedPallet';
 
+const DRAWING_WIDTH = 118;
+
 const SharedPalletRow = memo(function SharedPalletRow({
   pallet,
 }: {
@@ -26,8 +28,8 @@ const SharedPalletRow = memo(function SharedPalletRow({
     <View style={[styles.pallet, !narrow && styles.sideBySide]} testID="shared-pallet">
       <DrawingView
         drawing={drawing}
-        width={132}
-        height={Math.min(180, (132 * drawing.height) / drawing.width)}
+        width={DRAWING_WIDTH}
+        height={(DRAWING_WIDTH * drawing.height) / drawing.width}
         label={loadAlternative(locale, load)}
       />
       <View style={[styles.legend, narrow ? styles.legendBelow : styles.legendBeside]}>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '../../components/Card';
+import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { ScrollPage } from '../../components/ScrollPage';
+import { FormPage } from '../../components/FormPage';
 import { Text } from '../../components/Text';
 import { VatQuestion } from '../../components/VatQuestion';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -18,7 +19,7 @@ export function PriceListScreen({ route }: ScreenProps<'PriceList'>): ReactEleme
   const vatRate = useAppSelector(selectPickedVatRate);
   return (
     <Screen title={t('price.list')}>
-      <ScrollPage>
+      <FormPage contentContainerStyle={layout.longList}>
         {vatRate === null ? (
           <Card title={t('vat.title')}>
             <VatQuestion rate={null} onPick={(rate) => dispatch(vatRatePicked(rate))} />
@@ -35,7 +36,7 @@ export function PriceListScreen({ route }: ScreenProps<'PriceList'>): ReactEleme
             ))}
           </>
         )}
-      </ScrollPage>
+      </FormPage>
     </Screen>
   );
 }

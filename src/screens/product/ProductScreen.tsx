@@ -4,7 +4,7 @@ import { Card } from '../../components/Card';
 import { FactList } from '../../components/FactList';
 import { useLocale } from '../../components/LocaleContext';
 import { ProductImage } from '../../components/ProductImage';
-import { ScrollPage } from '../../components/ScrollPage';
+import { ReadingPage } from '../../components/ReadingPage';
 import { useAppSelector } from '../../store/hooks';
 import { dimensionsText } from '../../utils/locale/phrases';
 import { useAddProduct } from '../catalog/useAddProduct';
@@ -31,7 +31,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement |
         />
       }
     >
-      <ScrollPage tabIndex={0}>
+      <ReadingPage>
         <Card>
           <ProductImage product={product} height={220} />
           <FactList
@@ -46,7 +46,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement |
         {product.allowedPallets.map((size) => (
           <FullPalletCard key={size} product={product} size={size} pallet={pallets[size]} />
         ))}
-      </ScrollPage>
+      </ReadingPage>
     </Screen>
   );
 }

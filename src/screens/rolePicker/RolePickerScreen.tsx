@@ -7,7 +7,7 @@ import { Heading } from '../../components/Heading';
 import { Icon, type IconName } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { ScrollPage } from '../../components/ScrollPage';
+import { ReadingPage } from '../../components/ReadingPage';
 import { Text } from '../../components/Text';
 import { colors, radius, space } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
@@ -32,7 +32,7 @@ export function RolePickerScreen({ navigation }: ScreenProps<'RolePicker'>): Rea
 
   return (
     <Screen title={current ? t('settings.role') : 'Zidar'}>
-      <ScrollPage>
+      <ReadingPage>
         {!current && (
           <View style={styles.welcome}>
             <Image source={appIcon} accessibilityLabel="Zidar" style={styles.icon} />
@@ -63,7 +63,7 @@ export function RolePickerScreen({ navigation }: ScreenProps<'RolePicker'>): Rea
         <Text variant="caption" style={styles.footnote}>
           {t(current ? 'role.keepsData' : 'role.changeLater')}
         </Text>
-      </ScrollPage>
+      </ReadingPage>
     </Screen>
   );
 }

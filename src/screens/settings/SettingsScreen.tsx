@@ -4,7 +4,7 @@ import { ChoiceChips } from '../../components/ChoiceChips';
 import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { MenuItem } from '../../components/MenuItem';
-import { ScrollPage } from '../../components/ScrollPage';
+import { FormPage } from '../../components/FormPage';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectRole, selectSettings } from '../../store/settings/selectors';
@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <Screen title={t('settings.title')}>
-      <ScrollPage>
+      <FormPage>
         <Card>
           <MenuItem
             icon="account-switch-outline"
@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement {
         <Text variant="caption" style={layout.centredText} testID="version">
           {t('settings.version', { version })}
         </Text>
-      </ScrollPage>
+      </FormPage>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { useLocale } from '../../components/LocaleContext';
-import { ScrollPage } from '../../components/ScrollPage';
+import { FormPage } from '../../components/FormPage';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useSingleFlight } from '../../components/useSingleFlight';
@@ -42,7 +42,7 @@ export function ShippingScreen(): ReactElement {
   if (!hasServer) {
     return (
       <Screen title={t('shipping.title')}>
-        <ScrollPage>
+        <FormPage>
           <EmptyState
             icon="truck-outline"
             title={t('shipping.notSetUp')}
@@ -50,7 +50,7 @@ export function ShippingScreen(): ReactElement {
           >
             <CallSalesButton variant="primary" />
           </EmptyState>
-        </ScrollPage>
+        </FormPage>
       </Screen>
     );
   }
@@ -72,7 +72,7 @@ export function ShippingScreen(): ReactElement {
         />
       }
     >
-      <ScrollPage>
+      <FormPage>
         {outdated && <Banner message={t('shipping.outdated')} />}
         {linesLeftOut > 0 && <Banner message={t('calculator.leftOut', { count: linesLeftOut })} />}
         <Card>
@@ -92,7 +92,7 @@ export function ShippingScreen(): ReactElement {
         </Card>
         {failure && <LookupFailure failure={failure} onPick={compute} />}
         {estimate && <EstimateCard estimate={estimate} />}
-      </ScrollPage>
+      </FormPage>
     </Screen>
   );
 }

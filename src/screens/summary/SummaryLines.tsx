@@ -9,7 +9,8 @@ import { useGrowingCount } from '../../components/useGrowingCount';
 import { dotted } from '../../utils/locale/phrases';
 import type { LineWording } from '../../utils/quote/wording';
 
-const SCREENFUL = 7;
+const FIRST_LINES = 3;
+const LINES_A_FRAME = 5;
 
 const SummaryLine = memo(function SummaryLine({
   line,
@@ -45,7 +46,7 @@ const SummaryLine = memo(function SummaryLine({
 });
 
 export function SummaryLines({ lines }: { lines: LineWording[] }): ReactElement {
-  const count = useGrowingCount(lines.length, SCREENFUL, SCREENFUL);
+  const count = useGrowingCount(lines.length, FIRST_LINES, LINES_A_FRAME);
   return (
     <Card>
       {lines.slice(0, count).map((line, index) => (

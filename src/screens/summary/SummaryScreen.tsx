@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { FactList } from '../../components/FactList';
 import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { ScrollPage } from '../../components/ScrollPage';
+import { ReadingPage } from '../../components/ReadingPage';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectQuote } from '../../store/quote/selectors';
@@ -28,7 +28,7 @@ export function SummaryScreen(): ReactElement {
 
   return (
     <Screen title={t('summary.title')} footer={<ShareActions quote={quote} omitted={omitted} />}>
-      <ScrollPage tabIndex={0} testID="summary">
+      <ReadingPage testID="summary">
         <View style={layout.spread}>
           <Text variant="heading">
             {(quote.role === 'warehouse' && quote.clientLabel) || title}
@@ -51,7 +51,7 @@ export function SummaryScreen(): ReactElement {
             {section.note !== undefined && <Text variant="caption">{section.note}</Text>}
           </Card>
         ))}
-      </ScrollPage>
+      </ReadingPage>
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { editLine, type LineEdit } from '../../utils/calculation/editLine';
 import type { Line } from '../../utils/calculation/line';
 import { isCounted, workLine, type EditableLine } from '../../utils/calculation/workedLine';
 import type { AppThunk } from '../types';
-import { selectWorkedLine } from './selectors';
+import { selectEditableLine } from './selectors';
 import { lineEdited } from './slice';
 import { changeDraft, type Undoable } from './thunks';
 
@@ -28,8 +28,8 @@ function reportOf(
 export const changeLine =
   (id: string, edit: LineEdit): AppThunk<boolean> =>
   (dispatch, getState) => {
-    const before = selectWorkedLine(getState(), id);
-    if (!before || before.status === 'discontinued') return false;
+    const before = selectEditableLine(getState(), id);
+    if (!before) return false;
     const after = editLine(before, edit);
     if (after === before.line) return false;
 

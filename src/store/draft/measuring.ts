@@ -1,5 +1,4 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import type { Product } from '../../utils/catalog/product';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   addRow,
   MAX_ROWS,
@@ -8,19 +7,17 @@ import {
   type RowField,
   type RowTemplate,
 } from '../../utils/measuring/measurement';
-import { workMeasurement, workRow, type Working } from '../../utils/measuring/working';
+import { workMeasurement, workRow } from '../../utils/measuring/working';
 import type { Entry } from '../../utils/numbers/entry';
 import { noticeShown } from '../notice/slice';
 import type { AppThunk, RootState } from '../types';
-import { selectDraft, selectWorkedLine } from './selectors';
+import { changeLine } from './changeLine';
+import { selectDraft, selectEditableLine } from './selectors';
 import { measuringEdited } from './slice';
 import { changeDraft } from './thunks';
 
 const firstMeasurement = weakMapMemoize(newMeasurement);
 const workRowOnce = weakMapMemoize(workRow);
-
-export const workingOf = (measurement: Measurement, product: Product): Working =>
-  workMeasurement(measurement, product, workRowOnce);
 
 /** Whether rows have been changed on the Measure screen and not yet used. */
 export const selectIsMeasuring = (state: RootState, lineId: string): boolean =>
@@ -30,10 +27,16 @@ export const selectIsMeasuring = (state: RootState, lineId: string): boolean =>
 export function selectMeasurement(state: RootState, lineId: string): Measurement | null {
   const { measuring } = selectDraft(state);
   if (measuring?.lineId === lineId) return measuring.measurement;
-  const worked = selectWorkedLine(state, lineId);
-  if (!worked || worked.status === 'discontinued') return null;
+  const worked = selectEditableLine(state, lineId);
+  if (!worked) return null;
   return worked.line.measurement ?? firstMeasurement(worked.product);
 }
+
+export const selectWorking = createSelector(
+  [selectMeasurement, selectEditableLine],
+  (measurement, worked) =>
+    measurement && worked && workMeasurement(measurement, worked.product, workRowOnce),
+);
 
 const revise =
   (
@@ -66,6 +69,16 @@ export const appendRow =
     const full = (selectMeasurement(getState(), lineId)?.rows.length ?? 0) >= MAX_ROWS;
     if (full) dispatch(noticeShown({ message: 'measure.tooManyRows', values: { max: MAX_ROWS } }));
     else dispatch(revise(lineId, (before) => addRow(before, template)));
+  };
+
+/** Sets the line from the rows. Returns false where they have a fault. */
+export const applyMeasurement =
+  (lineId: string): AppThunk<boolean> =>
+  (dispatch, getState) => {
+    const measurement = selectMeasurement(getState(), lineId);
+    return (
+      measurement !== null && dispatch(changeLine(lineId, { kind: 'measurement', measurement }))
+    );
   };
 
 export const stopMeasuring = (): AppThunk => changeDraft(measuringEdited(null));

@@ -2,7 +2,12 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Draft } from '../../utils/calculation/draft';
 import type { Line } from '../../utils/calculation/line';
 import { totalsOf, weightWithPallets } from '../../utils/calculation/totals';
-import { isCounted, workLine, type WorkedLine } from '../../utils/calculation/workedLine';
+import {
+  isCounted,
+  termsFor,
+  workLine,
+  type EditableLine,
+} from '../../utils/calculation/workedLine';
 import type { PalletSpecs } from '../../utils/catalog/pallet';
 import type { Decimal } from '../../utils/numbers/decimal';
 import { planSharing } from '../../utils/pallets/sharing';
@@ -19,11 +24,13 @@ export const selectPalletSpecs = (state: RootState): PalletSpecs => state.manufa
 const workLineOnce = weakMapMemoize(workLine);
 
 export const selectWorkedLines = createSelector([selectLines, selectTermsById], (lines, terms) =>
-  lines.map((line) => workLineOnce(line, terms.get(line.productId))),
+  lines.map((line) => workLineOnce(line, termsFor(line, terms))),
 );
 
-export const selectWorkedLine = (state: RootState, id: string): WorkedLine | undefined =>
-  selectWorkedLines(state).find(({ line }) => line.id === id);
+export function selectEditableLine(state: RootState, id: string): EditableLine | undefined {
+  const worked = selectWorkedLines(state).find(({ line }) => line.id === id);
+  return worked?.status === 'discontinued' ? undefined : worked;
+}
 
 export const selectCountedLines = createSelector([selectWorkedLines], (lines) =>
   lines.filter(isCounted),

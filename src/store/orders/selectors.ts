@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { termsFor } from '../../utils/calculation/workedLine';
 import { hasOlderPrices, isSameLine } from '../../utils/orders/content';
 import { summarise } from '../../utils/orders/listing';
 import type { Order } from '../../utils/orders/order';
@@ -26,7 +27,9 @@ export const selectHasUnsavedWork = createSelector(
     return (
       lines.length !== order.lines.length ||
       vatRate !== order.vatRate ||
-      lines.some((line, index) => !isSameLineOnce(order.lines[index], line, today))
+      lines.some(
+        (line, index) => !isSameLineOnce(order.lines[index], line, termsFor(line, today.terms)),
+      )
     );
   },
 );

@@ -29,8 +29,12 @@ export type WorkedLine = CountedLine | LeftOutLine;
 /** Today's terms of each product in the catalog, by its id. */
 export type TermsById = ReadonlyMap<string, Terms>;
 
-export function workLine(line: Line, today: Terms | undefined): WorkedLine {
-  const terms = line.savedTerms ?? today;
+/** A line's own terms if it has been saved, or else today's. */
+export function termsFor(line: Line, today: TermsById): Terms | null {
+  return line.savedTerms ?? today.get(line.productId) ?? null;
+}
+
+export function workLine(line: Line, terms: Terms | null): WorkedLine {
   if (!terms) return { status: 'discontinued', line };
 
   const quantity = checkEntry(line.quantity, quantityRule(line.unit));

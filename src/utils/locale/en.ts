@@ -232,7 +232,7 @@ export const en = {
     fitOn_other: '{{count, n}} part pallets fit on {{pallets, n}}',
     mixed: 'Mixed',
     loadingOrder: 'Load from the bottom up:',
-    step: '{{step}}. {{name}} × {{pieces, n}}',
+    step: '{{step}}. {{name}}: {{pieces, n}}\u00a0pc',
     replaces: 'These replace the part pallets of lines {{lines}}.',
     sharingNote: 'The totals count each line on its own pallets.',
   },

@@ -254,7 +254,7 @@ export const ro: RomanianOf<typeof en> = {
     fitOn_other: '{{count, n}} de paleți incompleți încap pe {{pallets, n}}',
     mixed: 'Mixt',
     loadingOrder: 'Încarcă de jos în sus:',
-    step: '{{step}}. {{name}} × {{pieces, n}}',
+    step: '{{step}}. {{name}}: {{pieces, n}}\u00a0buc.',
     replaces: 'Înlocuiesc paleții incompleți ai liniilor {{lines}}.',
     sharingNote: 'În totaluri, fiecare linie are paleții ei.',
   },

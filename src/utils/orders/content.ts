@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
-import type { Line } from '../calculation/line';
-import type { TermsById } from '../calculation/workedLine';
+import type { Line, Terms } from '../calculation/line';
+import { termsFor, type TermsById } from '../calculation/workedLine';
 import type { Decimal } from '../numbers/decimal';
 import { settleEntry } from '../numbers/entry';
 import { unitPriceOf } from '../pricing/charge';
@@ -12,26 +12,26 @@ export interface Today {
   vatRate: Decimal | null;
 }
 
-function lineAsSaved(line: Line, today: Today): Line {
+function lineAsSaved(line: Line, savedTerms: Terms | null): Line {
   return {
     ...line,
     quantity: settleEntry(line.quantity),
     touched: true,
     formerPieces: null,
-    savedTerms: line.savedTerms ?? today.terms.get(line.productId) ?? null,
+    savedTerms,
   };
 }
 
 /** Fixes today's terms on whatever has none of its own yet. */
 export function asSaved(draft: OrderContent, today: Today): OrderContent {
   return {
-    lines: draft.lines.map((line) => lineAsSaved(line, today)),
+    lines: draft.lines.map((line) => lineAsSaved(line, termsFor(line, today.terms))),
     vatRate: draft.vatRate ?? today.vatRate,
   };
 }
 
-export function isSameLine(saved: Line | undefined, line: Line, today: Today): boolean {
-  return line === saved || isEqual(lineAsSaved(line, today), saved);
+export function isSameLine(saved: Line | undefined, line: Line, terms: Terms | null): boolean {
+  return line === saved || isEqual(lineAsSaved(line, terms), saved);
 }
 
 /** A line that today's list cannot price keeps the price it was saved with. */

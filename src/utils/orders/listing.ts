@@ -7,7 +7,7 @@ import type { Order, Status } from './order';
 
 /** An order's totals, from its own saved terms alone. */
 export function summarise(order: Order): { totals: Totals; bill: Bill | null } {
-  const lines = order.lines.map((line) => workLine(line, undefined));
+  const lines = order.lines.map((line) => workLine(line, line.savedTerms));
   return {
     totals: totalsOf(lines),
     bill: billOf(lines.filter(isCounted).map(chargeOf), order.vatRate),

@@ -6,7 +6,7 @@ import type { Lot, PalletLoad } from './load';
 import { areaOf } from './rect';
 
 /** A mixed pallet's limit, from the ground. */
-export const MAX_MIXED_HEIGHT_MM = 1500;
+const MAX_MIXED_HEIGHT_MM = 1500;
 
 export type EmptyPallet = Omit<PalletLoad, 'blocks'>;
 

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { quotient, toMoney, type Decimal } from '../numbers/decimal';
 import type { Destination } from './destination';
 
-export const MAX_PRICED_KM = 1000;
+const MAX_PRICED_KM = 1000;
 
 export interface Tariff {
   ratePerKm: Decimal;

@@ -13,7 +13,7 @@ import { RemoveLineButton } from './RemoveLineButton';
 export function DiscontinuedLine({ line }: { line: Line }): ReactElement {
   const { t, entry } = useLocale();
   return (
-    <Card style={layout.listItem} testID="line">
+    <Card testID="line">
       <View style={layout.row}>
         <View style={layout.fill}>
           <Heading>{line.productId}</Heading>

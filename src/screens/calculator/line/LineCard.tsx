@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Card } from '../../../components/Card';
-import { layout } from '../../../components/layout';
 import type { WorkedLine } from '../../../utils/calculation/workedLine';
 import type { ShowDialog } from '../dialogs';
 import { DiscontinuedLine } from './DiscontinuedLine';
@@ -29,7 +28,7 @@ export const LineCard = memo(function LineCard(props: Props): ReactElement {
   const { line, product } = worked;
   const { id } = line;
   return (
-    <Card style={layout.listItem} onLayout={onReveal} testID="line">
+    <Card onLayout={onReveal} testID="line">
       <LineHeader id={id} product={product} note={line.note} show={show} />
       <QuantityRow
         line={line}

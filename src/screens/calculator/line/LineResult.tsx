@@ -6,7 +6,7 @@ import { layout, useIsNarrow } from '../../../components/layout';
 import { useLocale } from '../../../components/LocaleContext';
 import { Select } from '../../../components/Select';
 import { Text } from '../../../components/Text';
-import { colors, space } from '../../../components/theme';
+import { colors, space, typeScale } from '../../../components/theme';
 import { measuresOf } from '../../../utils/calculation/measures';
 import {
   isCounted,
@@ -76,7 +76,9 @@ export function LineResult({ worked }: { worked: EditableLine }): ReactElement {
       {isCounted(worked) ? (
         <Count worked={worked} />
       ) : (
-        <Text color="muted">{t('line.leftOut')}</Text>
+        <Text color="muted" style={styles.noCount}>
+          {t('line.leftOut')}
+        </Text>
       )}
       <View style={[layout.row, styles.pallets]}>
         {figures && (
@@ -107,6 +109,7 @@ export function LineResult({ worked }: { worked: EditableLine }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  noCount: { lineHeight: typeScale.answer.lineHeight + typeScale.caption.lineHeight },
   pallets: {
     minHeight: LAST_PALLET_HEIGHT + space.sm + 1,
     gap: 6,

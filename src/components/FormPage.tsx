@@ -15,14 +15,14 @@ interface Props extends ScrollViewProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-export function ScrollPage({ roomBelowField = ROOM_FOR_AN_ERROR, ...props }: Props): ReactElement {
+export function FormPage({ roomBelowField = ROOM_FOR_AN_ERROR, ...props }: Props): ReactElement {
   return (
     <KeyboardAwareScrollView
       bottomOffset={roomBelowField}
       keyboardShouldPersistTaps="handled"
       style={layout.fill}
-      contentContainerStyle={[layout.column, layout.page]}
       {...props}
+      contentContainerStyle={[layout.column, layout.page, props.contentContainerStyle]}
     />
   );
 }
