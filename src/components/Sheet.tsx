@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,7 +31,14 @@ export function Sheet({ title, onClose, holdsText, children }: Props): ReactElem
       backdropTransitionInTiming={120}
       backdropOpacity={0.45}
       onBackButtonPress={onClose}
-      onBackdropPress={() => holdsText || onClose()}
+      // In a browser, the library's own backdrop reads a ref in a way that React 19 reports.
+      customBackdrop={
+        <View
+          style={styles.backdrop}
+          onStartShouldSetResponder={() => !holdsText}
+          onResponderRelease={onClose}
+        />
+      }
       style={[styles.modal, { paddingTop: insets.top + space.lg, paddingBottom: keyboardHeight }]}
     >
       <ScrollView
@@ -51,6 +58,7 @@ export function Sheet({ title, onClose, holdsText, children }: Props): ReactElem
 
 const styles = StyleSheet.create({
   modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
+  backdrop: { flex: 1, backgroundColor: colors.text },
   sheet: {
     flexGrow: 0,
     width: '100%',

@@ -11,18 +11,18 @@ export function useSingleFlight<Args extends unknown[]>(
   quietMs = 0,
 ): [(...args: Args) => Promise<void>, boolean] {
   const [busy, setBusy] = useState(false);
-  const freeAt = useRef(0);
+  const taken = useRef(false);
 
   async function run(...args: Args): Promise<void> {
-    const start = Date.now();
-    if (start < freeAt.current) return;
-    freeAt.current = Infinity;
+    if (taken.current) return;
+    taken.current = true;
+    const quiet = new Promise<void>((over) => setTimeout(over, quietMs));
     setBusy(true);
     try {
       await task(...args);
     } finally {
-      freeAt.current = start + quietMs;
       setBusy(false);
+      void quiet.then(() => (taken.current = false));
     }
   }
   return [run, busy];

@@ -126,3 +126,19 @@ test.describe('on a Romanian phone', () => {
     await expect(app.id('total-kg')).toHaveText('22,107.5');
   });
 });
+
+test('a tap outside closes a menu, but not a dialog that holds typed text', async ({
+  app,
+  page,
+}) => {
+  await app.startWith(await storedRows({ role: 'customer', lines: 1 }));
+  await app.tap('line-menu');
+  await app.id('edit-note').waitFor();
+  await page.mouse.click(100, 30);
+  await expect(app.id('edit-note')).toHaveCount(0);
+  await app.tap('line-menu', 'edit-note');
+  await app.id('note').fill('Ground floor');
+  await page.mouse.click(100, 30);
+  await app.tap('confirm');
+  await expect(app.id('line-note')).toHaveText('Ground floor');
+});

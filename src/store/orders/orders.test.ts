@@ -124,7 +124,7 @@ test('a failed save, status change or delete says so and changes nothing', async
   expect(listed(app)).toEqual([['Site A', 'draft', 200]]);
 });
 
-test('unsaved work is not replaced unless the user says so', async () => {
+test('unsaved work is not replaced unless the user says so, and then with Undo', async () => {
   const { app, lineId, order } = await withSavedOrder();
   app.type(lineId, '100,0');
   expect(app.select(selectHasUnsavedWork)).toBe(false);
@@ -134,6 +134,8 @@ test('unsaved work is not replaced unless the user says so', async () => {
   expect(app.select(selectTotals).pieces).toBe(7);
   expect(app.dispatch(openOrder(null, { discardUnsaved: true }))).toBe(true);
   expect(app.lines()).toEqual([]);
+  await app.undo();
+  expect([app.select(selectOpenOrder), app.select(selectTotals).pieces]).toEqual([order, 7]);
 });
 
 test.each([

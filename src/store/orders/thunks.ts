@@ -3,6 +3,7 @@ import { atTodaysPrices } from '../../utils/orders/content';
 import type { Order, Status } from '../../utils/orders/order';
 import { selectDraft } from '../draft/selectors';
 import { draftReplaced, draftRepriced, inDraftOf } from '../draft/slice';
+import { changeDraft } from '../draft/thunks';
 import { noticeShown } from '../notice/slice';
 import { selectToday } from '../prices/selectors';
 import type { AppThunk } from '../types';
@@ -68,13 +69,17 @@ export const openOrder =
   (dispatch, getState, { device }) => {
     const state = getState();
     if (id === selectDraft(state).id) return true;
-    if (!discardUnsaved && selectHasUnsavedWork(state)) return false;
+    const unsaved = selectHasUnsavedWork(state);
+    if (unsaved && !discardUnsaved) return false;
 
     const order = id === null ? undefined : selectOrder(state, id);
     const draft = order
       ? { ...emptyDraft(order.id), lines: order.lines, vatRate: order.vatRate }
       : emptyDraft(device.newId());
-    dispatch(inDraftOf('warehouse', draftReplaced(draft)));
+    const undo = [draftReplaced(selectDraft(state))];
+    dispatch(
+      changeDraft(draftReplaced(draft), unsaved ? { message: 'orders.discarded', undo } : null),
+    );
     return true;
   };
 

@@ -298,6 +298,7 @@ export const en = {
     writeFailed: 'The order could not be stored. Free some space on the phone, then try again.',
     tooManyOrders:
       'Zidar keeps at most {{max, n}} orders. Delete one in Orders, then save again. This draft is kept.',
+    discarded: 'Changes discarded',
     saveFirst: 'Save your work first?',
     unsavedWork: 'The order in the Calculator has unsaved changes.',
     emptied:

@@ -322,6 +322,7 @@ export const ro: RomanianOf<typeof en> = {
     writeFailed: 'Comanda nu s-a putut salva. Eliberează spațiu pe telefon, apoi încearcă din nou.',
     tooManyOrders:
       'Zidar păstrează cel mult {{max, n}} de comenzi. Șterge una din Comenzi, apoi salvează din nou. Ciorna rămâne.',
+    discarded: 'Ai renunțat la modificări',
     saveFirst: 'Salvezi mai întâi?',
     unsavedWork: 'Comanda din Calculator are modificări nesalvate.',
     emptied:
