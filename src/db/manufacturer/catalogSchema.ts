@@ -4,12 +4,13 @@ import { PALLET_SIZES } from '../../utils/catalog/pallet';
 import { PRODUCT_KINDS, type Product } from '../../utils/catalog/product';
 import { LANGUAGES } from '../../utils/locale/language';
 import { productLayer } from '../../utils/pallets/productLayer';
-import { parseFile, positiveDecimal, positiveWhole, wholeNumber } from './fields';
+import { tidy } from '../../utils/text/clean';
+import { parseFile, positiveDecimal, wholeNumber } from './fields';
 
 const keyword = z.string().trim().toLowerCase();
 const palletSize = z.enum(PALLET_SIZES);
-const countsBySize = z.partialRecord(palletSize, positiveWhole.max(1000));
-const sideMm = positiveWhole.min(50, 'must be at least 50: sizes are in millimetres').max(1500);
+const countsBySize = z.partialRecord(palletSize, wholeNumber(1, 1000, 'pieces or layers'));
+const sideMm = wholeNumber(50, 1500, 'millimetres');
 
 function checkPacking(product: Product, context: z.RefinementCtx): void {
   const refuse = (path: string[], message: string): void =>
@@ -36,7 +37,7 @@ const productSchema = z
   .strictObject({
     id: keyword.regex(/^[a-z0-9][a-z0-9._-]*$/, 'must be letters, digits, dots and dashes'),
     kind: keyword.pipe(z.enum(PRODUCT_KINDS)),
-    name: z.record(z.enum(LANGUAGES), z.string().trim().min(1).max(80)),
+    name: z.record(z.enum(LANGUAGES), z.string().overwrite(tidy).min(1).max(80)),
     lengthMm: sideMm,
     widthMm: sideMm,
     heightMm: sideMm,
@@ -46,8 +47,8 @@ const productSchema = z
     allowedPallets: z.tuple([palletSize], palletSize),
     pcsPerPallet: countsBySize,
     layers: countsBySize,
-    overhangMm: wholeNumber.max(100).optional(),
-    mortarJointMm: wholeNumber.max(50).optional(),
+    overhangMm: wholeNumber(0, 100, 'millimetres').optional(),
+    mortarJointMm: wholeNumber(0, 50, 'millimetres').optional(),
     imageAsset: z
       .string()
       .trim()

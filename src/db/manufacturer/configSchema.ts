@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PALLET_SIZES } from '../../utils/catalog/pallet';
-import { money, parseFile, positiveDecimal, positiveWhole } from './fields';
+import { money, parseFile, positiveDecimal, wholeNumber } from './fields';
 
 const phoneNumber = z
   .string()
@@ -12,9 +12,9 @@ const configSchema = z.strictObject({
   pallets: z.record(
     z.enum(PALLET_SIZES),
     z.strictObject({
-      heightMm: positiveWhole,
+      heightMm: wholeNumber(50, 500, 'millimetres'),
       weightKg: positiveDecimal,
-      safeLoadKg: positiveWhole,
+      safeLoadKg: wholeNumber(50, 10_000, 'kilograms'),
     }),
   ),
   shipping: z.strictObject({
@@ -22,9 +22,7 @@ const configSchema = z.strictObject({
     originLng: z.number().min(-180).max(180),
     ratePerKm: money,
     minCharge: money,
-    truckCapacityKg: positiveWhole
-      .min(500, 'must be at least 500, with no thousands mark')
-      .default(24_000),
+    truckCapacityKg: wholeNumber(500, 100_000, 'kilograms').default(24_000),
   }),
   shippingUrl: z
     .url({ protocol: /^https$/, error: 'must be an https address' })

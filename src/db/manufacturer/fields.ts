@@ -20,11 +20,14 @@ export const money = decimalText
   .refine((text) => !/\.\d{3}/.test(text), 'must have at most two decimals and no thousands mark')
   .transform((text) => toDecimal(text));
 
-export const wholeNumber = z
-  .int('must be a whole number, without quotes')
-  .nonnegative('must not be negative');
-
-export const positiveWhole = wholeNumber.positive('must be greater than 0');
+/** Takes 400 and "400" alike, since the decimals beside it are written in quotes. */
+export function wholeNumber(min: number, max: number, unit: string): z.ZodType<number> {
+  const hint = `must be a whole number of ${unit}, from ${min} to ${max}`;
+  return z.preprocess(
+    (value) => (typeof value === 'string' && /^\s*\d+\s*$/.test(value) ? Number(value) : value),
+    z.int(hint).min(min, hint).max(max, hint),
+  );
+}
 
 /** Checks one of the manufacturer's files. `nameOf` says where a fault is, in the editor's terms. */
 export function parseFile<Data>(

@@ -16,7 +16,7 @@ test('the shipped data is twelve sample products, with no server and a number th
 });
 
 test.each([18.5, '18,5', ' 18.50 '])('the weight %j reads as 18.5', (weightKg) => {
-  expect(withWall20({ weightKg, kind: ' Wall' })).toEqual(withWall20({}));
+  expect(withWall20({ weightKg, kind: ' Wall', lengthMm: '400' })).toEqual(withWall20({}));
 });
 
 test.each([
