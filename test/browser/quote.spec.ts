@@ -98,6 +98,17 @@ test('a line that is left out is named, and nothing is shared before the user ag
   );
 });
 
+test('the PDF gives each line one number, also after a line that is left out', async ({ app }) => {
+  await app.start('customer');
+  await app.add('wall-15', '0');
+  await app.add('wall-20', '1');
+  await app.add('wall-25', '1');
+  await app.tap('open-summary', 'pdf', 'confirm');
+  expect((await printedPdf(app)).text).toMatch(
+    /2 Wall block 20.*3 Wall block 25.*Line 1 · Wall block 15.*2\. Wall block 20.*3\. Wall block 25.*lines 2, 3\./,
+  );
+});
+
 test('Call sales opens the dialler', async ({ app }) => {
   const links = await catchLinks(app);
   await app.startWith(await storedRows({ role: 'customer', lines: 1 }));

@@ -50,7 +50,7 @@ export const LinePalletsCard = memo(function LinePalletsCard({
           )}
         </Text>
       </View>
-      <PalletFigures groups={palletsOfLine(product, line.palletSize, figures, specs)} />
+      <PalletFigures groups={palletsOfLine(worked, specs)} />
       <View style={[cardStyles.well, styles.layer]}>
         <DrawingView
           drawing={layer}

@@ -1,4 +1,3 @@
-import sumBy from 'lodash/sumBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Answer } from '../../components/Answer';
@@ -27,7 +26,7 @@ function Overview(): ReactElement {
   const { t, number, kg } = locale;
   const totals = useAppSelector(selectTotals);
   const grossKg = useAppSelector(selectWeightWithPallets);
-  const count = sumBy(totals.pallets, 'count');
+  const count = totals.palletsToShip;
   return (
     <Card testID="pallet-overview">
       <View>

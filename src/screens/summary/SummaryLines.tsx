@@ -50,7 +50,7 @@ export function SummaryLines({ lines }: { lines: LineWording[] }): ReactElement 
   return (
     <Card>
       {lines.slice(0, count).map((line, index) => (
-        <SummaryLine key={line.id} line={line} first={index === 0} />
+        <SummaryLine key={line.position} line={line} first={index === 0} />
       ))}
     </Card>
   );

@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Draft } from '../../utils/calculation/draft';
 import type { Line } from '../../utils/calculation/line';
+import { sharingPlanOf } from '../../utils/calculation/linePallets';
 import { totalsOf, weightWithPallets } from '../../utils/calculation/totals';
 import {
   isCounted,
@@ -10,7 +11,6 @@ import {
 } from '../../utils/calculation/workedLine';
 import type { PalletSpecs } from '../../utils/catalog/pallet';
 import type { Decimal } from '../../utils/numbers/decimal';
-import { planSharing } from '../../utils/pallets/sharing';
 import { billOf, chargeOf } from '../../utils/pricing/charge';
 import { selectTermsById } from '../prices/selectors';
 import { selectPickedVatRate, selectRole } from '../settings/selectors';
@@ -45,15 +45,7 @@ export const selectWeightWithPallets = createSelector(
 
 export const selectSharingPlan = createSelector(
   [selectCountedLines, selectPalletSpecs],
-  (lines, specs) =>
-    planSharing(
-      lines.map(({ product, line, figures }) => ({
-        product,
-        palletSize: line.palletSize,
-        pieces: figures.pieces,
-      })),
-      specs,
-    ),
+  sharingPlanOf,
 );
 
 export const selectVatRate = (state: RootState): Decimal | null =>

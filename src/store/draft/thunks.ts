@@ -1,6 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { emptyDraft } from '../../utils/calculation/draft';
 import { MAX_LINES, newLine, type Line } from '../../utils/calculation/line';
+import { onTodaysTerms } from '../../utils/calculation/workedLine';
 import type { Product } from '../../utils/catalog/product';
 import { noticeShown, type Notice } from '../notice/slice';
 import { selectTermsById } from '../prices/selectors';
@@ -48,9 +49,8 @@ export const duplicateLine =
     const lines = selectLines(getState());
     const line = lines.find((candidate) => candidate.id === id);
     if (!line) return;
-    // Like any line added to a saved order, the copy takes today's terms, where there are any.
-    const savedTerms = selectTermsById(getState()).has(line.productId) ? null : line.savedTerms;
-    dispatch(insertLine({ ...line, id: device.newId(), savedTerms }, lines.indexOf(line) + 1));
+    const copy = { ...onTodaysTerms(line, selectTermsById(getState())), id: device.newId() };
+    dispatch(insertLine(copy, lines.indexOf(line) + 1));
   };
 
 export const removeLine =

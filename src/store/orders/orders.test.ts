@@ -151,3 +151,14 @@ test.each([
     expect([listed(restarted), restarted.select(selectTotals).pieces]).toEqual([[], pieces]);
   },
 );
+
+test('unsaved work that outlives its order still counts a product that has left the catalog', async () => {
+  const saved = await withSavedOrder();
+  const app = await saved.app.restart({ files: filesWith({ 'wall-20': null }) });
+  app.type(saved.lineId, '10');
+  await app.dispatch(deleteOrder(saved.order.id));
+  expect([app.select(selectTotals).weightKg, app.select(selectBill).total]).toEqual([
+    '185',
+    '59.50',
+  ]);
+});

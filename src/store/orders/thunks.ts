@@ -1,11 +1,12 @@
 import { emptyDraft } from '../../utils/calculation/draft';
+import { onTodaysTerms } from '../../utils/calculation/workedLine';
 import { atTodaysPrices } from '../../utils/orders/content';
 import type { Order, Status } from '../../utils/orders/order';
 import { selectDraft } from '../draft/selectors';
 import { draftReplaced, draftRepriced, inDraftOf } from '../draft/slice';
 import { changeDraft } from '../draft/thunks';
 import { noticeShown } from '../notice/slice';
-import { selectToday } from '../prices/selectors';
+import { selectTermsById, selectToday } from '../prices/selectors';
 import type { AppThunk } from '../types';
 import { writeOrder, type SaveResult } from './saveOrder';
 import { selectHasUnsavedWork, selectOrder } from './selectors';
@@ -53,7 +54,7 @@ export const deleteOrder =
       if (draft.id === id) {
         // Unsaved work outlives its order, as a draft that was never saved.
         const kept = draft.lines === linesAsSaved ? [] : draft.lines;
-        const lines = kept.map((line) => ({ ...line, savedTerms: null }));
+        const lines = kept.map((line) => onTodaysTerms(line, selectTermsById(getState())));
         dispatch(inDraftOf('warehouse', draftReplaced({ ...emptyDraft(device.newId()), lines })));
       }
       return true;
@@ -90,7 +91,6 @@ export const updateToTodaysPrices =
     const before = selectDraft(getState());
     const all = atTodaysPrices(before, selectToday(getState()));
     const one = { vatRate: before.vatRate, lines: all.lines.filter(({ id }) => id === lineId) };
-    dispatch(inDraftOf('warehouse', draftRepriced(lineId ? one : all)));
-    const undo = [inDraftOf('warehouse', draftRepriced(before))];
-    dispatch(noticeShown({ message: 'orders.repriced', action: { kind: 'undo', undo } }));
+    const undo = [draftRepriced(before)];
+    dispatch(changeDraft(draftRepriced(lineId ? one : all), { message: 'orders.repriced', undo }));
   };

@@ -2,11 +2,9 @@ import Big from 'big.js';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import { quotient, toDecimal, type Decimal } from '../numbers/decimal';
-import type { CountedLine } from './workedLine';
+import type { Blocks } from './figures';
 
 export type Measures = Record<'m2' | 'm3', Decimal>;
-
-type Blocks = Pick<CountedLine, 'product' | 'figures'>;
 
 function measure(lines: readonly Blocks[], rate: 'pcsPerM2' | 'pcsPerM3'): Decimal {
   let [numerator, denominator] = [Big(0), Big(1)];

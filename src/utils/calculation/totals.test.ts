@@ -22,6 +22,7 @@ test('totals are the sums of the valid lines', () => {
     expect(BigInt(totals.pieces)).toBe(add(lines.map(({ pieces }) => pieces)));
     expect(millionths(totals.weightKg)).toBe(add(weights));
     expect(add(totals.pallets.map(({ count }) => count))).toBe(add(pallets));
+    expect(totals.palletsToShip).toBe(Number(add(pallets)));
     expect(totals.linesLeftOut).toBe(lines.filter(({ pieces }) => pieces === 0).length);
   });
 });

@@ -8,7 +8,9 @@ import { isCounted, type WorkedLine } from './workedLine';
 export interface Totals {
   pieces: number;
   weightKg: Decimal;
-  /** Pallets to ship, summed line by line, for each size in use. */
+  /** Summed line by line. */
+  palletsToShip: number;
+  /** The same, for each size in use. */
   pallets: { size: PalletSize; count: number }[];
   linesLeftOut: number;
 }
@@ -19,6 +21,7 @@ export function totalsOf(lines: readonly WorkedLine[]): Totals {
   return {
     pieces: sumBy(counted, ({ figures }) => figures.pieces),
     weightKg: sum(counted.map(({ figures }) => figures.weightKg)),
+    palletsToShip: sumBy(counted, ({ figures }) => figures.palletsToShip),
     pallets: PALLET_SIZES.filter((size) => size in bySize).map((size) => ({
       size,
       count: sumBy(bySize[size], ({ figures }) => figures.palletsToShip),

@@ -34,6 +34,11 @@ export function termsFor(line: Line, today: TermsById): Terms | null {
   return line.savedTerms ?? today.get(line.productId) ?? null;
 }
 
+/** Lets go of a line's saved terms, unless they are all that is left of its product. */
+export function onTodaysTerms(line: Line, today: TermsById): Line {
+  return today.has(line.productId) ? { ...line, savedTerms: null } : line;
+}
+
 export function workLine(line: Line, terms: Terms | null): WorkedLine {
   if (!terms) return { status: 'discontinued', line };
 

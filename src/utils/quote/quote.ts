@@ -1,8 +1,8 @@
 import { totalsOf, weightWithPallets, type Totals } from '../calculation/totals';
-import type { Figures } from '../calculation/figures';
+import type { Blocks } from '../calculation/figures';
 import { measuresOf, type Measures } from '../calculation/measures';
 import { isCounted, type CountedLine, type WorkedLine } from '../calculation/workedLine';
-import type { PalletSize, PalletSpecs } from '../catalog/pallet';
+import type { PalletSpecs } from '../catalog/pallet';
 import type { Product } from '../catalog/product';
 import type { Decimal } from '../numbers/decimal';
 import { billOf, chargeOf, type Charge } from '../pricing/charge';
@@ -10,20 +10,18 @@ import type { Bill } from '../pricing/vat';
 import type { ShippingEstimate } from '../shipping/estimate';
 import { tidy } from '../text/clean';
 
-export interface QuoteLine {
-  id: string;
-  product: Product;
+interface Listed {
+  /** Its place in the Calculator, from 1, which is its number wherever it is named. */
+  position: number;
   note: string;
-  palletSize: PalletSize;
-  wastePercent: Decimal;
-  figures: Figures;
 }
 
-export interface OmittedLine {
-  /** Its place in the Calculator, from 1. */
-  position: number;
+export interface QuoteLine extends Listed, Blocks {
+  wastePercent: Decimal;
+}
+
+interface OmittedLine extends Listed {
   name: Product['name'];
-  note: string;
 }
 
 interface QuoteBasis {
@@ -58,9 +56,14 @@ export interface WarehouseQuote extends BaseQuote, Parties {
 /** What the Summary screen, the PDF and the WhatsApp text all show. */
 export type Quote = CustomerQuote | WarehouseQuote;
 
-function quoteLine({ line, product, figures }: CountedLine): QuoteLine {
-  const { id, note, palletSize, wastePercent } = line;
-  return { id, product, note, palletSize, wastePercent, figures };
+function quoteLine({ line, product, figures }: CountedLine, index: number): QuoteLine {
+  return {
+    position: index + 1,
+    note: line.note,
+    wastePercent: line.wastePercent,
+    product,
+    figures,
+  };
 }
 
 function omittedLines(lines: readonly WorkedLine[]): OmittedLine[] {
@@ -91,7 +94,9 @@ export function customerQuote(
   address: string,
   shipping: ShippingEstimate | null,
 ): CustomerQuote {
-  const lines = basis.lines.filter(isCounted).map(quoteLine);
+  const lines = basis.lines.flatMap((line, index) =>
+    isCounted(line) ? quoteLine(line, index) : [],
+  );
   return { ...baseQuote(basis), role: 'customer', lines, address: tidy(address), shipping };
 }
 
@@ -100,9 +105,9 @@ export function warehouseQuote(
   vatRate: Decimal | null,
   { businessName, businessPhone, clientLabel }: Parties,
 ): WarehouseQuote {
-  const lines = basis.lines
-    .filter(isCounted)
-    .map((line) => ({ ...quoteLine(line), charge: chargeOf(line) }));
+  const lines = basis.lines.flatMap((line, index) =>
+    isCounted(line) ? { ...quoteLine(line, index), charge: chargeOf(line) } : [],
+  );
   return {
     ...baseQuote(basis),
     role: 'warehouse',

@@ -1,4 +1,3 @@
-import sumBy from 'lodash/sumBy';
 import { measuresOf } from '../calculation/measures';
 import { palletSizeLabel } from '../catalog/pallet';
 import type { Locale } from '../locale/locale';
@@ -27,7 +26,7 @@ export interface Fact {
 }
 
 export interface LineWording {
-  id: string;
+  position: number;
   name: string;
   dimensions: string;
   note: string;
@@ -58,9 +57,9 @@ function priceWording(locale: Locale, charge: Charge | null): LineWording['price
 
 function lineWording(locale: Locale, line: QuoteLine, price: LineWording['price']): LineWording {
   const { t, number, kg, language } = locale;
-  const { id, product, note, figures, wastePercent } = line;
+  const { position, product, note, figures, wastePercent } = line;
   return {
-    id,
+    position,
     name: product.name[language],
     dimensions: dimensionsText(product),
     note,
@@ -71,7 +70,7 @@ function lineWording(locale: Locale, line: QuoteLine, price: LineWording['price'
     pieces: number(figures.pieces),
     measures: measuresText(locale, measuresOf([line])),
     weight: kg(figures.weightKg),
-    pallets: `${number(figures.palletsToShip)} × ${palletSizeLabel(line.palletSize)}`,
+    pallets: `${number(figures.palletsToShip)} × ${palletSizeLabel(figures.palletSize)}`,
     palletSplit: palletSplitText(locale, figures),
     price,
   };
@@ -92,7 +91,7 @@ function totalFacts(locale: Locale, { totals }: Quote): Fact[] {
     },
     {
       label: t('quote.pallets'),
-      value: number(sumBy(totals.pallets, 'count')),
+      value: number(totals.palletsToShip),
       detail: palletsBySizeText(locale, totals),
     },
   ];

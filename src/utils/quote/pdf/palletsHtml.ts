@@ -1,12 +1,11 @@
 import chunk from 'lodash/chunk';
-import { palletsOfLine, type PalletGroup } from '../../calculation/linePallets';
+import { palletsOfLine, sharingPlanOf, type PalletGroup } from '../../calculation/linePallets';
 import { palletSizeLabel } from '../../catalog/pallet';
 import type { Drawing } from '../../drawing/drawing';
 import { drawPallet } from '../../drawing/drawPallet';
 import { drawingToSvg } from '../../drawing/svg';
 import type { Locale } from '../../locale/locale';
 import { dotted, loadText } from '../../locale/phrases';
-import { planSharing } from '../../pallets/sharing';
 import { showSharedPallet } from '../sharedPallet';
 import type { Quote } from '../quote';
 import { html, type Markup } from './html';
@@ -51,12 +50,7 @@ function galleryHtml(heading: Markup, figures: Figure[], locale: Locale): Markup
 
 function sharingHtml({ lines, pallets }: Quote, locale: Locale): Markup[] {
   const { t } = locale;
-  const items = lines.map(({ product, palletSize, figures }) => ({
-    product,
-    palletSize,
-    pieces: figures.pieces,
-  }));
-  const { saved, shared, replaced } = planSharing(items, pallets);
+  const { saved, shared, replaced } = sharingPlanOf(lines, pallets);
   const figures = shared.map((pallet) => {
     const { drawing, title, steps } = showSharedPallet(pallet, locale);
     const legend = steps.map(
@@ -65,18 +59,18 @@ function sharingHtml({ lines, pallets }: Quote, locale: Locale): Markup[] {
     );
     return { ...pallet, drawing, title, legend };
   });
-  const positions = replaced.map((index) => index + 1).join(', ');
+  const positions = replaced.map((index) => lines[index]?.position).join(', ');
   const heading = html`<h2>${t('pallets.save', { count: saved })}</h2>
     <small>${t('pallets.replaces', { lines: positions })} ${t('pallets.sharingNote')}</small>`;
   return galleryHtml(heading, figures, locale);
 }
 
 export function palletsHtml(quote: Quote, locale: Locale): Markup[] {
-  const figures = quote.lines.flatMap((line, index) =>
-    palletsOfLine(line.product, line.palletSize, line.figures, quote.pallets).map((group) => ({
+  const figures = quote.lines.flatMap((line) =>
+    palletsOfLine(line, quote.pallets).map((group) => ({
       ...group,
       drawing: drawPallet(group.load),
-      title: `${index + 1}. ${line.product.name[locale.language]}`,
+      title: `${line.position}. ${line.product.name[locale.language]}`,
     })),
   );
   const heading = html`<h2>${locale.t('quote.layout')}</h2>`;

@@ -23,9 +23,9 @@ function headerHtml(quote: Quote, { title, date }: QuoteWording, { t }: Locale):
     ${parties?.clientLabel && html`<p class="client">${small(t('quote.client'))}<b>${parties.clientLabel}</b></p>`}`;
 }
 
-function lineHtml(line: LineWording, index: number): Markup {
+function lineHtml(line: LineWording): Markup {
   return html`<tr>
-    <td>${index + 1}</td>
+    <td>${line.position}</td>
     <td class="product">
       <b>${line.name}</b>
       <p>${line.note}</p>
