@@ -13,6 +13,7 @@ import type { RowName, StateRows } from '../db/storage/stateRows';
 import type { Services } from '../services/types';
 import { draftReducerOf, newLineIdReducer } from './draft/slice';
 import { noticeSlice } from './notice/slice';
+import { loadOlderOrders } from './orders/loadOlderOrders';
 import { ordersAdapter, ordersSlice } from './orders/slice';
 import { persistedRow, type PersistedRow } from './persistedRow';
 import { pricesSlice } from './prices/slice';
@@ -59,7 +60,10 @@ function createStore(services: Services, manufacturer: Manufacturer, stored: Sto
       customerDraft: row('customerDraft', draftReducerOf('customer', services.device.newId())),
       warehouseDraft: row('warehouseDraft', draftReducerOf('warehouse', services.device.newId())),
       newLineId: newLineIdReducer,
-      orders: startingAt(ordersAdapter.getInitialState({}, stored.orders), ordersSlice.reducer),
+      orders: startingAt(
+        ordersAdapter.getInitialState({ loading: true }, stored.orders),
+        ordersSlice.reducer,
+      ),
       notice: noticeSlice.reducer,
       storageHealth: startingAt(
         { unwritten: [], damaged: stored.damaged },
@@ -88,5 +92,6 @@ export async function openStore(services: Services, files: ManufacturerFiles): P
 
   const store = createStore(services, manufacturer, load.stored);
   await new Promise<void>((rehydrated) => persistStore(store, null, rehydrated));
+  void store.dispatch(loadOlderOrders(load.stored.olderOrders));
   return { kind: 'ready', store };
 }

@@ -1,6 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { RowSubject } from '../db/storage/loadStored';
+import type { RowSubject } from '../db/storage/rowChecker';
 import type { RowName } from '../db/storage/stateRows';
+import { olderOrdersLoaded } from './orders/slice';
 
 export interface StorageHealth {
   /** Rows whose latest write failed. */
@@ -22,6 +23,10 @@ export const storageHealthSlice = createSlice({
       health.damaged = [];
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(olderOrdersLoaded, (health, { payload }) => {
+      health.damaged.push(...payload.damaged);
+    }),
 });
 
 export const { writeEnded, damageAcknowledged } = storageHealthSlice.actions;

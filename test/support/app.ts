@@ -36,8 +36,8 @@ const servicesWith = (overrides) => ({
   ...overrides,
 });
 
-/** The real store on a storage stand-in, with shorthands for what a user does. */
-export async function openApp({
+/** The real store on a storage stand-in, at its first screen, with shorthands for what a user does. */
+export async function launchApp({
   storage = memoryStorage(),
   files = filesWith(),
   ...services
@@ -54,6 +54,8 @@ export async function openApp({
     lines: () => selectLines(getState()),
     edit: (id, edit) => dispatch(changeLine(id, edit)),
     type: (id, typed) => app.edit(id, { kind: 'quantity', quantity: { typed } }),
+    ordersLoaded: () =>
+      dispatch((_dispatch, _getState, { orderLock }) => orderLock.waitForUnlock()),
     undo: () => dispatch(actOnNotice()),
     price: (productId, typed, basis = 'piece') =>
       dispatch(editPrice({ productId, basis, entry: { typed } })),
@@ -74,6 +76,13 @@ export async function openApp({
       return openApp({ storage: memoryStorage(storage.rows), files, ...services, ...options });
     },
   };
+  return app;
+}
+
+/** The same, once it has all its orders. */
+export async function openApp(options) {
+  const app = await launchApp(options);
+  await app.ordersLoaded();
   return app;
 }
 

@@ -16,6 +16,11 @@ export function encodeRow(data: unknown): string {
   return JSON.stringify({ version: FORMAT_VERSION, data });
 }
 
+/** Whether a row begins as `encodeRow` writes one. */
+export function isCurrentFormat(text: string): boolean {
+  return text.startsWith(`{"version":${FORMAT_VERSION},`);
+}
+
 export function decodeRow<Data>(text: string, schema: z.ZodType<Data>): Decoded<Data> {
   try {
     const { version, data } = envelope.parse(JSON.parse(text));

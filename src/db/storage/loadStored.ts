@@ -1,26 +1,24 @@
-import type { z } from 'zod';
 import type { KeyValueStorage } from '../../services/storage/types';
 import type { Order } from '../../utils/orders/order';
-import { DAMAGED_PREFIX, decodeRow, ORDER_PREFIX, ROW_PREFIX } from './format';
-import { orderRow } from './orderRow';
-import { STATE_ROWS, type RowName, type StateRows } from './stateRows';
+import { ROW_PREFIX } from './format';
+import { orderBatches } from './orderBatches';
+import { RowChecker, type RowSubject } from './rowChecker';
+import type { StateRows } from './stateRows';
 
-export type RowSubject = RowName | 'order';
-
-export interface Stored {
-  rows: Partial<StateRows>;
+export interface Checked {
   orders: Order[];
   /** What each row that had to be set aside held. */
   damaged: RowSubject[];
 }
 
-export type LoadFailure = { kind: 'readFailed' | 'newerFormat' | 'cannotSetAside' };
-
-interface Damage {
-  key: string;
-  text: string;
-  subject: RowSubject;
+/** `orders` holds the newest, and the open one. */
+export interface Stored extends Checked {
+  rows: Partial<StateRows>;
+  /** Each checks a few more orders. They have been read already, so none of these fails. */
+  olderOrders: (() => Promise<Checked>)[];
 }
+
+export type LoadFailure = { kind: 'readFailed' | 'newerFormat' | 'cannotSetAside' };
 
 async function readRows(storage: KeyValueStorage): Promise<Map<string, string>> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(ROW_PREFIX));
@@ -31,42 +29,9 @@ async function readRows(storage: KeyValueStorage): Promise<Map<string, string>> 
   return texts;
 }
 
-function decodeRows(
-  texts: Map<string, string>,
-): Omit<Stored, 'damaged'> & { damage: Damage[]; newer: boolean } {
-  const damage: Damage[] = [];
-  let newer = false;
-  function decode<Data>(
-    key: string,
-    subject: RowSubject,
-    schema: z.ZodType<Data>,
-  ): Data | undefined {
-    const text = texts.get(key);
-    if (text === undefined) return undefined;
-    const row = decodeRow(text, schema);
-    if (row.kind === 'sound') return row.data;
-    if (row.kind === 'newer') newer = true;
-    else damage.push({ key, text, subject });
-    return undefined;
-  }
-  const state = <Name extends RowName>(name: Name): StateRows[Name] | undefined =>
-    decode(ROW_PREFIX + name, name, STATE_ROWS[name]);
-
-  const rows = {
-    settings: state('settings'),
-    prices: state('prices'),
-    customerDraft: state('customerDraft'),
-    warehouseDraft: state('warehouseDraft'),
-  };
-  const orders = [...texts.keys()]
-    .filter((key) => key.startsWith(ORDER_PREFIX))
-    .flatMap((key) => decode(key, 'order', orderRow) ?? []);
-  return { rows, orders, damage, newer };
-}
-
 /**
- * Reads and checks every row before the store exists, since redux-persist would save its defaults
- * over whatever it failed to read. After a failed read or a newer format, nothing is written.
+ * Reads every row before the store exists, since redux-persist would save its defaults over
+ * whatever it failed to read. After a failed read or a newer format, nothing is written.
  */
 export async function loadStored(
   storage: KeyValueStorage,
@@ -75,17 +40,23 @@ export async function loadStored(
   const texts = await readRows(storage).catch(() => null);
   if (!texts) return { kind: 'readFailed' };
 
-  const { rows, orders, damage, newer } = decodeRows(texts);
-  if (newer) return { kind: 'newerFormat' };
+  const checker = new RowChecker(texts);
+  const rows = {
+    settings: checker.state('settings'),
+    prices: checker.state('prices'),
+    customerDraft: checker.state('customerDraft'),
+    warehouseDraft: checker.state('warehouseDraft'),
+  };
+  const [newest = [], ...older] = orderBatches(texts, rows.warehouseDraft?.id);
+  const orders = checker.orders(newest);
+  if (checker.metNewerFormat) return { kind: 'newerFormat' };
+  if (!(await checker.setAside(storage, now))) return { kind: 'cannotSetAside' };
 
-  for (const { key, text, subject } of damage) {
-    try {
-      await storage.setItem(`${DAMAGED_PREFIX}${now}:${key}`, text);
-      await storage.removeItem(key);
-    } catch {
-      // An order is safe where it is. Any other row would be written over once the store opens.
-      if (subject !== 'order') return { kind: 'cannotSetAside' };
-    }
-  }
-  return { kind: 'loaded', stored: { rows, orders, damaged: damage.map((row) => row.subject) } };
+  const olderOrders = older.map((keys) => async (): Promise<Checked> => {
+    const batch = new RowChecker(texts);
+    const sound = batch.orders(keys);
+    await batch.setAside(storage, now);
+    return { orders: sound, damaged: batch.damaged };
+  });
+  return { kind: 'loaded', stored: { rows, orders, damaged: checker.damaged, olderOrders } };
 }

@@ -11,6 +11,8 @@ import { ordersAdapter } from './slice';
 export const { selectAll: selectOrders, selectTotal: selectOrderCount } =
   ordersAdapter.getSelectors((state: RootState) => state.orders);
 
+export const selectOrdersLoading = (state: RootState): boolean => state.orders.loading;
+
 export const selectOrder = (state: RootState, id: string): Order | undefined =>
   state.orders.entities[id];
 
