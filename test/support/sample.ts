@@ -5,4 +5,4 @@ import configFile from '../../src/db/manufacturer/config.json';
 
 export const products = parseCatalog(catalogFile);
 export const config = parseConfig(configFile);
-export const product = (id) => products.find((candidate) => candidate.id === id);
+export const product = (id: string) => products.find((candidate) => candidate.id === id);
