@@ -32,3 +32,20 @@ body {
     width: 430px;
   }
 }
+
+/*
+ * react-native-web positions every view, which gives each a layer, and Chromium hit-tests every
+ * layer on each input, on screen or not. A line needs one only for its image and an open dropdown.
+ */
+[data-testid='line']:not(:has([aria-expanded='true'])) {
+  &,
+  & :is(div, button):not([data-expoimage]) {
+    position: static;
+    z-index: auto;
+  }
+}
+
+/* In a browser the other tabs stay behind the open one, where the Tab key would reach them. */
+[aria-hidden='true']:has(h1) {
+  visibility: hidden;
+}

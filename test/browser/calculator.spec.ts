@@ -83,6 +83,13 @@ test('the catalog leads to a product, its pallets, and a new line', async ({ app
   await expect(app.id('pieces')).toHaveText('10');
 });
 
+test('a line added from the Catalog tab is in view and ready to type over', async ({ app }) => {
+  await app.startWith(await storedRows({ role: 'customer', lines: 5 }));
+  await app.tap('tab-catalog', 'catalog-wall-20', 'add-to-calculation');
+  await expect(app.line(5).getByTestId('quantity')).toBeFocused();
+  await expect(app.line(5).getByTestId('pallets')).toBeInViewport();
+});
+
 test('the Pallets screen shares, fills and drops, and leaves the totals as the lines have them', async ({
   app,
   page,

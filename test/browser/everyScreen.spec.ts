@@ -25,11 +25,16 @@ function layoutFaults() {
   );
 }
 
-for (const [locale, width, height] of [
-  ['ro-RO', 320, 568],
-  ['en-GB', 390, 844],
-  ['ro-RO', 768, 1024],
-]) {
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+  { width: 768, height: 1024 },
+];
+const DEVICES = ['en-GB', 'ro-RO'].flatMap((locale) =>
+  VIEWPORTS.map((viewport) => ({ locale, ...viewport })),
+);
+
+for (const { locale, width, height } of DEVICES) {
   test.describe(`${locale} at ${width} px`, () => {
     test.use({ locale, viewport: { width, height } });
 
@@ -46,7 +51,9 @@ for (const [locale, width, height] of [
           const serious = violations
             .filter(({ impact }) => impact === 'serious' || impact === 'critical')
             .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-          await page.screenshot({ path: `test-results/screens/${width}-${role}-${name}.png` });
+          await page.screenshot({
+            path: `test-results/screens/${locale}-${width}-${role}-${name}.png`,
+          });
           expect.soft([...serious, ...(await page.evaluate(layoutFaults))], name).toEqual([]);
         });
       });

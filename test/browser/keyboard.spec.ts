@@ -34,3 +34,16 @@ test('the main flow works by keyboard alone', async ({ app, page }) => {
   await press('back', 'tab-orders');
   await expect(app.id('order')).toContainText('Site A');
 });
+
+test('the Tab key never reaches a screen that is out of sight', async ({ app, page }) => {
+  await app.start('customer');
+  await app.add('wall-20');
+  await app.tap('tab-settings');
+  const reached = new Set();
+  for (let presses = 0; presses < 40; presses++) {
+    await page.keyboard.press('Tab');
+    reached.add(await page.evaluate(() => document.activeElement.dataset.testid));
+  }
+  expect(reached).toContain('change-role');
+  expect(reached).not.toContain('remove-line');
+});

@@ -91,6 +91,32 @@ test('orders are searched, filtered, moved through their statuses, renamed and d
   await expect(app.id('order')).toHaveCount(2);
 });
 
+test('a search typed right after launch finds the oldest orders', async ({ app }) => {
+  await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 500 }));
+  await app.id('order-search').fill('santier timisoara 1');
+  await expect(app.text(/^Șantier/)).toHaveText([/ 316$/, / 190$/, / 127$/, / 1$/]);
+});
+
+test('the list scrolls to the oldest order, keeps its place, and a search returns to the top', async ({
+  app,
+  page,
+}) => {
+  await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 80 }));
+  const oldest = app.text(/^Șantier Timișoara 1$/);
+  await app.id('order').nth(2).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(oldest).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await oldest.click();
+  await expect(app.id('open-order')).toContainText('Șantier Timișoara 1');
+  await app.tap('tab-orders');
+  await expect(oldest).toBeInViewport();
+  await app.id('order-search').fill('ar');
+  await expect(app.text('Hală Sânnicolau 80')).toHaveCount(0);
+  await expect(app.id('order').first()).toBeInViewport();
+});
+
 test('the 501st order is refused with the reason', async ({ app }) => {
   await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 500 }));
   await app.tap('tab-calculator', 'calculator-menu', 'save-copy', 'confirm');

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { memo, useCallback, useRef, type ReactElement, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -25,8 +26,9 @@ function Cards({ page, show }: CardsProps): ReactElement {
   const lines = useAppSelector(selectWorkedLines);
   const priced = useAppSelector(selectIsWarehouse);
   const newLineId = useAppSelector((state) => state.newLineId);
+  const onItsTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Calculator');
   const count = Math.max(
-    useGrowingCount(lines.length, 1),
+    useGrowingCount(lines.length, 1, onItsTab ? 1 : 0),
     lines.findIndex(({ line }) => line.id === newLineId) + 1,
   );
 

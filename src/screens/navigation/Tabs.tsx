@@ -7,7 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../../components/Icon';
 import { useLocale } from '../../components/LocaleContext';
 import { colors, typeScale } from '../../components/theme';
+import { useAfterPaint } from '../../components/useAfterPaint';
 import { useAppSelector } from '../../store/hooks';
+import { selectOrderCount, selectOrdersLoading } from '../../store/orders/selectors';
 import { selectIsWarehouse } from '../../store/settings/selectors';
 import { CalculatorScreen } from '../calculator/CalculatorScreen';
 import { CatalogScreen } from '../catalog/CatalogScreen';
@@ -28,6 +30,11 @@ const ICONS = {
 export function Tabs(): ReactElement {
   const { t } = useLocale();
   const isWarehouse = useAppSelector(selectIsWarehouse);
+  // Built ahead while the user looks for an order, the Calculator opens the first as fast as the rest.
+  const buildsAhead = useAppSelector(
+    (state) => !selectOrdersLoading(state) && selectOrderCount(state) > 0,
+  );
+  const lazy = !useAfterPaint(buildsAhead, false);
   const insets = useSafeAreaInsets();
 
   const tab = (name: keyof typeof ICONS): BottomTabNavigationOptions => ({
@@ -54,7 +61,11 @@ export function Tabs(): ReactElement {
       }}
     >
       {isWarehouse && <Tab.Screen name="Orders" component={OrdersScreen} options={tab('orders')} />}
-      <Tab.Screen name="Calculator" component={CalculatorScreen} options={tab('calculator')} />
+      <Tab.Screen
+        name="Calculator"
+        component={CalculatorScreen}
+        options={{ ...tab('calculator'), lazy }}
+      />
       <Tab.Screen name="Catalog" component={CatalogScreen} options={tab('catalog')} />
       <Tab.Screen name="Settings" component={SettingsScreen} options={tab('settings')} />
     </Tab.Navigator>

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -6,11 +6,13 @@ import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
+import { afterPaint } from '../../components/useAfterPaint';
 import { useAppSelector } from '../../store/hooks';
-import { selectOrders } from '../../store/orders/selectors';
-import { searchIn, type StatusFilter } from '../../utils/orders/listing';
+import { selectOrdersLoading } from '../../store/orders/selectors';
+import type { StatusFilter } from '../../utils/orders/listing';
 import type { Order } from '../../utils/orders/order';
 import { OrderRow, type OrderActions } from './OrderRow';
+import { useMatches } from './useMatches';
 
 interface Props extends OrderActions {
   query: string;
@@ -21,12 +23,21 @@ interface Props extends OrderActions {
 // Keyed by place, so that a search refills the rows on screen instead of mounting new ones.
 const byPlace = (_order: Order, index: number): string => String(index);
 
+// At the top, few rows are mounted, since a keystroke refills each. So few would stall a scroll.
+const WINDOW_FOR_TYPING = { windowSize: 2, maxToRenderPerBatch: 2 };
+const WINDOW_FOR_SCROLLING = { windowSize: 7, maxToRenderPerBatch: 8 };
+
 export const OrderList = memo(function OrderList(props: Props): ReactElement {
   const { query, status, onShowAll, onOpen, show } = props;
   const { t } = useLocale();
-  const orders = useAppSelector(selectOrders);
-  const search = useMemo(() => searchIn(orders), [orders]);
-  const found = search(query, status);
+  const loading = useAppSelector(selectOrdersLoading);
+  const { count, rows } = useMatches(query, status);
+  const [scrolled, setScrolled] = useState(false);
+  const list = useRef<FlatList<Order>>(null);
+  useEffect(
+    () => afterPaint(() => list.current?.scrollToOffset({ offset: 0, animated: false })),
+    [query, status],
+  );
   const renderItem = useCallback<ListRenderItem<Order>>(
     ({ item }) => <OrderRow order={item} onOpen={onOpen} show={show} />,
     [onOpen, show],
@@ -34,23 +45,26 @@ export const OrderList = memo(function OrderList(props: Props): ReactElement {
 
   return (
     <FlatList
-      data={found}
+      ref={list}
+      data={rows}
       renderItem={renderItem}
       keyExtractor={byPlace}
       initialNumToRender={5}
-      maxToRenderPerBatch={2}
-      windowSize={2}
+      {...(scrolled ? WINDOW_FOR_SCROLLING : WINDOW_FOR_TYPING)}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, layout.page, styles.list]}
       ListHeaderComponent={
         <Text variant="caption" aria-live="polite" style={styles.count} testID="order-count">
-          {t('orders.found', { count: found.length })}
+          {loading ? t('launch.loading') : t('orders.found', { count })}
         </Text>
       }
       ListEmptyComponent={
-        <EmptyState icon="magnify" title={t('orders.noMatch')} message={t('orders.noMatchHint')}>
-          <Button variant="outline" title={t('orders.showAll')} onPress={onShowAll} />
-        </EmptyState>
+        loading ? null : (
+          <EmptyState icon="magnify" title={t('orders.noMatch')} message={t('orders.noMatchHint')}>
+            <Button variant="outline" title={t('orders.showAll')} onPress={onShowAll} />
+          </EmptyState>
+        )
       }
     />
   );

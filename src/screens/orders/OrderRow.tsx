@@ -5,7 +5,6 @@ import { ErrorText } from '../../components/ErrorText';
 import { IconButton } from '../../components/IconButton';
 import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { Select } from '../../components/Select';
 import { SwipeToDelete, type SwipePhase } from '../../components/SwipeToDelete';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
@@ -14,9 +13,10 @@ import { useAppDispatch } from '../../store/hooks';
 import { summaryOf } from '../../store/orders/selectors';
 import { setStatus } from '../../store/orders/thunks';
 import { dotted } from '../../utils/locale/phrases';
-import { NEXT_STATUSES, type Order } from '../../utils/orders/order';
+import type { Order, Status } from '../../utils/orders/order';
 import { totalText } from '../../utils/quote/wording';
 import type { OrderDialog } from './OrderSheet';
+import { StatusMenu } from './StatusSelects';
 
 export interface OrderActions {
   onOpen(id: string): void;
@@ -33,7 +33,7 @@ export const OrderRow = memo(function OrderRow({
   const dispatch = useAppDispatch();
   // Letting go of a swipe also counts as a press, which must not open the order.
   const [swiping, setSwiping] = useState(false);
-  // The handler stays the same when a search refills the row, so that its gesture is not rebuilt.
+  // The handlers stay the same when a search refills the row, so only its texts render again.
   const latest = useRef(order);
   useLayoutEffect(() => {
     latest.current = order;
@@ -44,6 +44,10 @@ export const OrderRow = memo(function OrderRow({
         ? show({ kind: 'delete', order: latest.current })
         : setSwiping(phase === 'started'),
     [show],
+  );
+  const changeStatus = useCallback(
+    (next: Status) => dispatch(setStatus(latest.current.id, next, latest.current.status)),
+    [dispatch],
   );
   const { id, clientLabel, status } = order;
   const { totals, bill } = summaryOf(order);
@@ -73,15 +77,7 @@ export const OrderRow = memo(function OrderRow({
           )}
         </Touchable>
         <View style={styles.controls}>
-          <Select
-            label={t('orders.status')}
-            values={NEXT_STATUSES[status]}
-            value={status}
-            labelOf={(option) => t(`status.${option}`)}
-            onChange={(next) => dispatch(setStatus(id, next, status))}
-            minWidth={120}
-            testID="order-status"
-          />
+          <StatusMenu value={status} onChange={changeStatus} />
           <IconButton
             icon="dots-vertical"
             label={t('line.menu', { name: clientLabel })}

@@ -1,16 +1,13 @@
-import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Input } from '../../components/Input';
 import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { Select } from '../../components/Select';
 import { space } from '../../components/theme';
 import type { StatusFilter } from '../../utils/orders/listing';
-import { STATUSES } from '../../utils/orders/order';
 import { OrderList } from './OrderList';
 import type { OrderActions } from './OrderRow';
-
-const FILTERS: StatusFilter[] = ['all', ...STATUSES];
+import { StatusFilterSelect } from './StatusSelects';
 
 export const OrderSearch = memo(function OrderSearch(actions: OrderActions): ReactElement {
   const { t } = useLocale();
@@ -33,17 +30,9 @@ export const OrderSearch = memo(function OrderSearch(actions: OrderActions): Rea
           style={layout.fill}
           testID="order-search"
         />
-        <Select<StatusFilter>
-          label={t('orders.filter')}
-          values={FILTERS}
-          value={status}
-          labelOf={(option) => t(`status.${option}`)}
-          onChange={setStatus}
-          minWidth={120}
-          testID="status-filter"
-        />
+        <StatusFilterSelect value={status} onChange={setStatus} />
       </View>
-      <OrderList query={useDeferredValue(query)} status={status} onShowAll={showAll} {...actions} />
+      <OrderList query={query} status={status} onShowAll={showAll} {...actions} />
     </>
   );
 });
