@@ -38,8 +38,8 @@ for (const { locale, width, height } of DEVICES) {
   test.describe(`${locale} at ${width} px`, () => {
     test.use({ locale, viewport: { width, height } });
 
-    for (const [role, tour] of Object.entries(TOURS)) {
-      test(`every screen of a ${role} fits and passes axe`, async ({ app, page }) => {
+    for (const [subject, tour] of Object.entries(TOURS)) {
+      test(`every screen of a ${subject} fits and passes axe`, async ({ app, page }) => {
         test.slow();
         await tour(app, async (name, ...taps) => {
           await app.tap(...taps);
@@ -52,7 +52,7 @@ for (const { locale, width, height } of DEVICES) {
             .filter(({ impact }) => impact === 'serious' || impact === 'critical')
             .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
           await page.screenshot({
-            path: `test-results/screens/${locale}-${width}-${role}-${name}.png`,
+            path: `test-results/screens/${locale}-${width}-${subject}-${name}.png`,
           });
           expect.soft([...serious, ...(await page.evaluate(layoutFaults))], name).toEqual([]);
         });

@@ -1,14 +1,6 @@
 import { storedRows } from '../../dev/sampleUse';
+import { breakStorage } from './breakStorage';
 import { expect, test } from './driver';
-
-/** Makes a method of localStorage throw, until `window.mendStorage()` is called. */
-function breakStorage(method) {
-  const working = Storage.prototype[method];
-  window.mendStorage = () => (Storage.prototype[method] = working);
-  Storage.prototype[method] = () => {
-    throw new Error('The storage is broken');
-  };
-}
 
 const oneLine = () => storedRows({ role: 'customer', lines: 1 });
 

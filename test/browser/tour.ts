@@ -1,13 +1,16 @@
+import { storedRows } from '../../dev/sampleUse';
+import { breakStorage } from './breakStorage';
 import { enterHouse, fillRow } from './house';
 
-// Walks through every screen and state of a role. `stop` takes its name and the taps to it.
+// Walks through every screen and state. `stop` takes its name and the taps to it.
 
 async function customerTour(app, stop) {
   await app.page.goto('/?whatsapp=missing');
   await app.id('role-customer').waitFor();
   await stop('role-picker');
   await stop('calculator-empty', 'role-customer');
-  await stop('catalog', 'tab-catalog');
+  await stop('picker', 'add-product');
+  await stop('catalog', 'back', 'tab-catalog');
   await stop('product', 'catalog-foundation-30');
   await stop('settings', 'back', 'tab-settings');
 
@@ -70,7 +73,9 @@ async function warehouseTour(app, stop) {
   await app.tap('back', 'tab-calculator');
   await app.add('wall-20', '1121');
   await stop('calculator');
-  await stop('own-price', 'unit-price');
+  await stop('line-menu', 'line-menu');
+  await stop('note', 'edit-note');
+  await stop('own-price', 'cancel', 'unit-price');
   await stop('save', 'cancel', 'save-order', 'confirm');
   await app.tap('cancel');
   await app.saveAs('Șantier Giroc');
@@ -94,6 +99,26 @@ async function warehouseTour(app, stop) {
   await app.tap('keep-order');
   await app.id('order-search').fill('Arad');
   await stop('orders-no-match');
+  await stop('vat-change', 'tab-settings', 'change-vat');
+  await stop('older-prices', 'vat-19', 'tab-calculator');
 }
 
-export const TOURS = { customer: customerTour, warehouse: warehouseTour };
+async function failureTour(app, stop) {
+  const rows = await storedRows({ role: 'customer', lines: 1 });
+  rows.set('zidar:prices', '{').set('zidar:order:1', '{');
+  rows.set('zidar:customerDraft', rows.get('zidar:customerDraft').replace('wall-20', 'wall-99'));
+  await app.page.addInitScript(breakStorage, 'getItem');
+  await app.startWith(rows, '?shipping=none');
+  await app.id('retry').waitFor();
+  await stop('read-failed');
+  await app.page.evaluate('mendStorage()');
+  await app.tap('retry');
+  await app.id('damaged').waitFor();
+  await stop('damaged');
+  await app.id('damaged').getByRole('button').click();
+  await stop('shipping-not-set-up', 'open-shipping');
+  await app.page.evaluate(breakStorage, 'setItem');
+  await stop('write-failed', 'back', 'remove-line');
+}
+
+export const TOURS = { customer: customerTour, warehouse: warehouseTour, failure: failureTour };

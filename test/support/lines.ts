@@ -28,7 +28,7 @@ const aLine = (fields = {}) => ({
   ...fields,
 });
 
-export const termsOf = (product = {}, price = {}) => ({
+const termsOf = (product = {}, price = {}) => ({
   product: aProduct(product),
   price: { piece: null, pallet: null, ...price },
 });

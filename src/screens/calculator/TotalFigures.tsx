@@ -60,6 +60,7 @@ export function TotalFigures(): ReactElement {
           style={styles.weight}
           testID="total-kg"
         />
+        {pallets.length === 0 && <View style={styles.onlyPallets} />}
         {pallets.map(({ size, count }) => (
           <Figure
             key={size}

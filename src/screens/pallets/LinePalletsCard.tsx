@@ -4,7 +4,7 @@ import { Card, cardStyles } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { DrawingView } from '../../components/DrawingView';
 import { Heading } from '../../components/Heading';
-import { layout } from '../../components/layout';
+import { layout, useIsNarrow } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
@@ -30,6 +30,7 @@ export const LinePalletsCard = memo(function LinePalletsCard({
   const locale = useLocale();
   const { t, language } = locale;
   const dispatch = useAppDispatch();
+  const narrow = useIsNarrow();
   const specs = useAppSelector(selectPalletSpecs);
   const { line, product, figures } = worked;
   const packing = packingOf(product, line.palletSize);
@@ -59,7 +60,9 @@ export const LinePalletsCard = memo(function LinePalletsCard({
           label={t('pallets.layerAlternative', { count: packing.perLayer })}
         />
         <View style={layout.fill}>
-          <Text variant="label">{packingText(locale, packing)}</Text>
+          <Text variant="label">
+            {packingText(locale, packing).replace(', ', narrow ? ',\n' : ', ')}
+          </Text>
           <Text variant="caption">{t('pallets.fromAbove')}</Text>
         </View>
       </View>
