@@ -35,14 +35,15 @@ body {
 
 /*
  * react-native-web positions every view, which gives each a layer, and Chromium hit-tests every
- * layer on each input, on screen or not. A line needs one only for its image and an open dropdown.
+ * layer on each input, on screen or not. Inside a line, only the image and an open dropdown need
+ * one. The line keeps its own, clipped, so that its painting is reused or skipped as a whole.
  */
-[data-testid='line']:not(:has([aria-expanded='true'])) {
-  &,
-  & :is(div, button):not([data-expoimage]) {
-    position: static;
-    z-index: auto;
-  }
+[data-testid='line']:not(:has([aria-expanded='true'])) :is(div, button):not([data-expoimage]) {
+  position: static;
+  z-index: auto;
+}
+[data-testid='line'] {
+  overflow: clip;
 }
 
 /* In a browser the other tabs stay behind the open one, where the Tab key would reach them. */

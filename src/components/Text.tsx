@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, memo, useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import mapValues from 'lodash/mapValues';
 import { colors, maxFontScale, typeScale, type ColorName } from './theme';
@@ -11,7 +11,12 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color, style, ...props }: Props): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  style,
+  ...props
+}: Props): ReactElement {
   const ink = inks[color ?? (variant === 'caption' ? 'muted' : 'text')];
   // Inter's tabular forms also widen the hyphen, so they are for text with digits only.
   const hasDigits = typeof props.children === 'string' && /\d/.test(props.children);
@@ -22,7 +27,7 @@ export function Text({ variant = 'body', color, style, ...props }: Props): React
       {...props}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(typeScale);
 const inks = StyleSheet.create(mapValues(colors, (color) => ({ color })));

@@ -4,7 +4,7 @@ import { afterPaint } from './useAfterPaint';
 /**
  * How many of a list's items to render: `first` at once, then `step` more after each frame, so
  * that a long list opens as fast as a short one. Unlike a virtual list, it never drops an item,
- * which would take the keyboard from a field that scrolled away.
+ * which would take the keyboard from a field that scrolled away. A step of 0 pauses it.
  */
 export function useGrowingCount(total: number, first: number, step = 1): number {
   const [added, setAdded] = useState(0);

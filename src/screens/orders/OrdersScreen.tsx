@@ -1,3 +1,4 @@
+import { TabActions } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -27,7 +28,7 @@ export function OrdersScreen(): ReactElement {
     (id: string | null, discardUnsaved = false) => {
       const opened = dispatch(openOrder(id, { discardUnsaved }));
       setWaiting(opened ? null : { id });
-      if (opened) navigation.navigate('Tabs', { screen: 'Calculator' });
+      if (opened) navigation.dispatch(TabActions.jumpTo('Calculator'));
     },
     [dispatch, navigation],
   );
