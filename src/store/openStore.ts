@@ -92,6 +92,6 @@ export async function openStore(services: Services, files: ManufacturerFiles): P
 
   const store = createStore(services, manufacturer, load.stored);
   await new Promise<void>((rehydrated) => persistStore(store, null, rehydrated));
-  void store.dispatch(loadOlderOrders(load.stored.olderOrders));
+  void store.dispatch(loadOlderOrders(load.olderOrders));
   return { kind: 'ready', store };
 }

@@ -5,18 +5,19 @@ import { orderBatches } from './orderBatches';
 import { RowChecker, type RowSubject } from './rowChecker';
 import type { StateRows } from './stateRows';
 
-export interface Checked {
+export interface CheckedRows {
   orders: Order[];
   /** What each row that had to be set aside held. */
   damaged: RowSubject[];
 }
 
 /** `orders` holds the newest, and the open one. */
-export interface Stored extends Checked {
+export interface Stored extends CheckedRows {
   rows: Partial<StateRows>;
-  /** Each checks a few more orders. They have been read already, so none of these fails. */
-  olderOrders: (() => Promise<Checked>)[];
 }
+
+/** Each checks a few more orders. They have been read already, so none of these fails. */
+export type OlderOrders = (() => Promise<CheckedRows>)[];
 
 export type LoadFailure = { kind: 'readFailed' | 'newerFormat' | 'cannotSetAside' };
 
@@ -36,7 +37,7 @@ async function readRows(storage: KeyValueStorage): Promise<Map<string, string>> 
 export async function loadStored(
   storage: KeyValueStorage,
   now: string,
-): Promise<{ kind: 'loaded'; stored: Stored } | LoadFailure> {
+): Promise<{ kind: 'loaded'; stored: Stored; olderOrders: OlderOrders } | LoadFailure> {
   const texts = await readRows(storage).catch(() => null);
   if (!texts) return { kind: 'readFailed' };
 
@@ -52,11 +53,11 @@ export async function loadStored(
   if (checker.metNewerFormat) return { kind: 'newerFormat' };
   if (!(await checker.setAside(storage, now))) return { kind: 'cannotSetAside' };
 
-  const olderOrders = older.map((keys) => async (): Promise<Checked> => {
+  const olderOrders = older.map((keys) => async (): Promise<CheckedRows> => {
     const batch = new RowChecker(texts);
     const sound = batch.orders(keys);
     await batch.setAside(storage, now);
     return { orders: sound, damaged: batch.damaged };
   });
-  return { kind: 'loaded', stored: { rows, orders, damaged: checker.damaged, olderOrders } };
+  return { kind: 'loaded', stored: { rows, orders, damaged: checker.damaged }, olderOrders };
 }

@@ -1,5 +1,5 @@
 import { freeze } from '@reduxjs/toolkit';
-import type { Checked, Stored } from '../../db/storage/loadStored';
+import type { CheckedRows, OlderOrders } from '../../db/storage/loadStored';
 import type { AppThunk } from '../types';
 import { olderOrdersLoaded } from './slice';
 
@@ -8,10 +8,10 @@ import { olderOrdersLoaded } from './slice';
  * no order is written, or counted against the limit, until all are in the store.
  */
 export const loadOlderOrders =
-  (batches: Stored['olderOrders']): AppThunk<Promise<void>> =>
+  (batches: OlderOrders): AppThunk<Promise<void>> =>
   (dispatch, _getState, { orderLock }) =>
     orderLock.runExclusive(async () => {
-      const all: Checked = { orders: [], damaged: [] };
+      const all: CheckedRows = { orders: [], damaged: [] };
       for (const check of batches) {
         await new Promise<void>((resume) => setTimeout(resume, 0));
         const { orders, damaged } = await check();

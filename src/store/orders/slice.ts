@@ -4,7 +4,7 @@ import {
   type EntityState,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import type { Checked } from '../../db/storage/loadStored';
+import type { CheckedRows } from '../../db/storage/loadStored';
 import type { Order } from '../../utils/orders/order';
 
 export interface OrdersState extends EntityState<Order, string> {
@@ -21,7 +21,7 @@ export const ordersSlice = createSlice({
   name: 'orders',
   initialState: ordersAdapter.getInitialState({ loading: true }),
   reducers: {
-    olderOrdersLoaded(state, { payload }: PayloadAction<Checked>) {
+    olderOrdersLoaded(state, { payload }: PayloadAction<CheckedRows>) {
       ordersAdapter.addMany(state, payload.orders);
       state.loading = false;
     },
