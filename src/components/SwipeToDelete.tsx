@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
@@ -19,11 +19,14 @@ interface Props {
   children: ReactNode;
 }
 
-/**
- * A row that follows a finger to the left and slides back. ReanimatedSwipeable does more than
- * this needs, and is too slow to mount for a list that changes as the user types.
- */
-export function SwipeToDelete({ swiping, onPhase, children }: Props): ReactElement {
+// The content goes round the slider, which would otherwise set its gesture up again on each change.
+const Content = createContext<ReactNode>(null);
+
+function ContentSlot(): ReactNode {
+  return useContext(Content);
+}
+
+const Slider = memo(function Slider({ swiping, onPhase }: Omit<Props, 'children'>): ReactElement {
   const offset = useSharedValue(0);
   const slide = useMemo(() => ({ transform: [{ translateX: offset }] }), [offset]);
   const pan = useMemo(
@@ -50,9 +53,23 @@ export function SwipeToDelete({ swiping, onPhase, children }: Props): ReactEleme
         </View>
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={slide}>{children}</Animated.View>
+        <Animated.View style={slide}>
+          <ContentSlot />
+        </Animated.View>
       </GestureDetector>
     </View>
+  );
+});
+
+/**
+ * A row that follows a finger to the left and slides back. ReanimatedSwipeable does more than
+ * this needs, and is too slow to mount for a list that changes as the user types.
+ */
+export function SwipeToDelete({ children, ...props }: Props): ReactElement {
+  return (
+    <Content value={children}>
+      <Slider {...props} />
+    </Content>
   );
 }
 
