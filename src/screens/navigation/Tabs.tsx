@@ -30,7 +30,7 @@ const ICONS = {
 export function Tabs(): ReactElement {
   const { t } = useLocale();
   const isWarehouse = useAppSelector(selectIsWarehouse);
-  // Built ahead while the user looks for an order, the Calculator opens the first as fast as the rest.
+  // The Calculator is built while the user looks for an order, so that the first opens sooner.
   const buildsAhead = useAppSelector(
     (state) => !selectOrdersLoading(state) && selectOrderCount(state) > 0,
   );
