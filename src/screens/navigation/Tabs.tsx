@@ -32,7 +32,7 @@ export function Tabs(): ReactElement {
   const isWarehouse = useAppSelector(selectIsWarehouse);
   // The Calculator is built while the user looks for an order, so that the first opens sooner.
   const buildsAhead = useAppSelector(
-    (state) => !selectOrdersLoading(state) && selectOrderCount(state) > 0,
+    (state) => isWarehouse && !selectOrdersLoading(state) && selectOrderCount(state) > 0,
   );
   const lazy = !useAfterPaint(buildsAhead, false);
   const insets = useSafeAreaInsets();

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useAfterPaint } from '../../components/useAfterPaint';
 import { useAppSelector } from '../../store/hooks';
@@ -13,11 +14,10 @@ const ROWS_ABOVE_KEYBOARD = 3;
  */
 export function useMatches(query: string, status: StatusFilter): { count: number; rows: Order[] } {
   const orders = useAppSelector(selectOrders);
-  const search = useMemo(() => searchIn(orders), [orders]);
-  const paintedQuery = useAfterPaint(query);
-  const painted = useMemo(() => search(paintedQuery, status), [search, paintedQuery, status]);
-  if (query === paintedQuery) return { count: painted.length, rows: painted };
+  const search = useMemo(() => lruMemoize(searchIn(orders), { maxSize: 2 }), [orders]);
+  const painted = search(useAfterPaint(query), status);
   const found = search(query, status);
+  if (found === painted) return { count: found.length, rows: found };
   const rows = [
     ...found.slice(0, ROWS_ABOVE_KEYBOARD),
     ...painted.slice(ROWS_ABOVE_KEYBOARD, found.length),
