@@ -1,18 +1,10 @@
-import './pluralRules';
 import type Big from 'big.js';
-import { createInstance, type ParseKeys, type TFunction, type TOptions } from 'i18next';
+import type { TFunction } from 'i18next';
 import memoize from 'lodash/memoize';
 import type { Entry } from '../numbers/entry';
-import { en } from './en';
 import { formatDate, formatEntry, formatNumber } from './format';
 import type { Language } from './language';
-import { ro } from './ro';
-
-declare module 'i18next' {
-  interface CustomTypeOptions {
-    resources: { translation: typeof en };
-  }
-}
+import { translatorFor } from './translator';
 
 /** The words and formats of one language. */
 export interface Locale {
@@ -27,22 +19,9 @@ export interface Locale {
 
 export const localeFor = memoize((language: Language): Locale => {
   const number: Locale['number'] = (value, places) => formatNumber(language, value, places);
-  const i18n = createInstance();
-  void i18n.init({
-    lng: language,
-    resources: { en: { translation: en }, ro: { translation: ro } },
-    initAsync: false,
-    // Translations are plain text. The PDF escapes them where it builds its HTML.
-    interpolation: { escapeValue: false },
-  });
-  i18n.services.formatter?.add('n', (value: Big.BigSource) => number(value));
-  // A look-up costs i18next about as much as rendering the text does.
-  const fixedText = memoize((key: ParseKeys) => i18n.t(key));
-
   return {
     language,
-    t: ((key: ParseKeys, values?: TOptions) =>
-      values ? i18n.t(key, values) : fixedText(key)) as TFunction,
+    t: translatorFor(language),
     number,
     entry: (entry) => formatEntry(language, entry),
     kg: (weight) => `${number(weight)} kg`,
