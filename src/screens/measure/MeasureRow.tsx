@@ -1,20 +1,19 @@
-import { Fragment, memo, useRef, useState, type ReactElement } from 'react';
+import { createRef, Fragment, memo, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { layout, useIsNarrow } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
-import { NumberInput } from '../../components/NumberInput';
 import { NumberProblemText } from '../../components/NumberProblemText';
 import { Text } from '../../components/Text';
-import { size, space } from '../../components/theme';
-import { editRow, removeRow } from '../../store/draft/measuring';
+import { space } from '../../components/theme';
+import { editRow, removeRow, workRowOnce } from '../../store/draft/measuring';
 import { useAppDispatch } from '../../store/hooks';
 import type { Product } from '../../utils/catalog/product';
 import type { Locale } from '../../utils/locale/locale';
 import { fieldsOf, type Row, type RowField, type RowKind } from '../../utils/measuring/measurement';
-import { workRow } from '../../utils/measuring/working';
 import type { Decimal } from '../../utils/numbers/decimal';
 import type { Entry, NumberProblem } from '../../utils/numbers/entry';
+import { RowInput } from './RowInput';
 
 interface Props {
   lineId: string;
@@ -35,6 +34,25 @@ function nameOf(kind: RowKind, field: RowField): RowField | 'length' | 'base' {
   return kind === 'gable' ? 'base' : 'length';
 }
 
+const RemoveRowButton = memo(function RemoveRowButton({
+  lineId,
+  rowId,
+}: {
+  lineId: string;
+  rowId: number;
+}): ReactElement {
+  const { t } = useLocale();
+  const dispatch = useAppDispatch();
+  return (
+    <IconButton
+      icon="close"
+      label={t('measure.removeRow')}
+      onPress={() => dispatch(removeRow(lineId, rowId))}
+      testID="remove-row"
+    />
+  );
+});
+
 export const MeasureRow = memo(function MeasureRow({
   lineId,
   row,
@@ -46,14 +64,16 @@ export const MeasureRow = memo(function MeasureRow({
   const { t } = locale;
   const dispatch = useAppDispatch();
   const narrow = useIsNarrow();
-  const inputs = useRef<(TextInput | null)[]>([]);
+  const fields = fieldsOf(row.kind);
+  const [inputs] = useState(() => fields.map(() => createRef<TextInput>()));
   const [typing, setTyping] = useState(false);
 
-  const fields = fieldsOf(row.kind);
-  const worked = workRow(row, product, wholeCourses);
+  const worked = workRowOnce(row, product, wholeCourses);
   const labelOf = (field: RowField): string => t(`measure.field.${nameOf(row.kind, field)}`);
-  const edit = (field: RowField) => (entry: Entry) =>
-    dispatch(editRow(lineId, row.id, field, entry));
+  const edit = useCallback(
+    (field: RowField, entry: Entry) => dispatch(editRow(lineId, row.id, field, entry)),
+    [dispatch, lineId, row.id],
+  );
   function problemAt(field: RowField): NumberProblem | undefined {
     const problem = worked.status === 'invalid' ? worked.problems[field] : undefined;
     // A field that the user has not reached yet is no fault.
@@ -73,30 +93,22 @@ export const MeasureRow = memo(function MeasureRow({
         {fields.map((field, index) => (
           <Fragment key={field}>
             {index > 0 && <Text aria-hidden>×</Text>}
-            <NumberInput
-              ref={(input) => void (inputs.current[index] = input)}
+            <RowInput
+              ref={inputs[index]}
+              nextRef={inputs[index + 1]}
+              field={field}
               label={labelOf(field)}
               entry={row[field]}
-              onEntry={edit(field)}
+              onEdit={edit}
               invalid={problemAt(field) !== undefined}
               autoFocus={index === 0 && worked.status === 'blank'}
-              enterKeyHint={index < fields.length - 1 ? 'next' : 'done'}
-              submitBehavior={index < fields.length - 1 ? 'submit' : 'blurAndSubmit'}
-              onSubmitEditing={() => inputs.current[index + 1]?.focus()}
-              onFocus={() => setTyping(true)}
-              onBlur={() => setTyping(false)}
-              style={[styles.field, field === 'count' && styles.count]}
+              onTyping={setTyping}
               testID={`${row.kind}-${nameOf(row.kind, field)}`}
             />
           </Fragment>
         ))}
         {!narrow && amount}
-        <IconButton
-          icon="close"
-          label={t('measure.removeRow')}
-          onPress={() => dispatch(removeRow(lineId, row.id))}
-          testID="remove-row"
-        />
+        <RemoveRowButton lineId={lineId} rowId={row.id} />
       </View>
       {result && (narrow || result.courses) && (
         <View style={layout.spread}>
@@ -119,7 +131,7 @@ export const MeasureRow = memo(function MeasureRow({
               key={field}
               field={labelOf(field)}
               problem={problem}
-              onEntry={edit(field)}
+              onEntry={(entry) => edit(field, entry)}
               testID="row-error"
             />
           )
@@ -132,8 +144,6 @@ export const MeasureRow = memo(function MeasureRow({
 const styles = StyleSheet.create({
   row: { gap: space.xs },
   fields: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginRight: -space.md },
-  field: { flex: 4, minWidth: size.touch, paddingHorizontal: 0, textAlign: 'center' },
-  count: { flex: 3 },
   amount: { minWidth: 78, textAlign: 'right' },
   amountBelow: { flexGrow: 1 },
 });

@@ -17,7 +17,7 @@ import { measuringEdited } from './slice';
 import { changeDraft } from './thunks';
 
 const firstMeasurement = weakMapMemoize(newMeasurement);
-const workRowOnce = weakMapMemoize(workRow);
+export const workRowOnce = weakMapMemoize(workRow);
 
 /** Whether rows have been changed on the Measure screen and not yet used. */
 export const selectIsMeasuring = (state: RootState, lineId: string): boolean =>

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import mapValues from 'lodash/mapValues';
 import { MAX_QUANTITY } from '../calculation/line';
 import type { Product } from '../catalog/product';
 import { quotient, sum, toDecimal, type Decimal } from '../numbers/decimal';
@@ -73,14 +74,15 @@ export function workMeasurement(
   product: Product,
   work = workRow,
 ): Working {
-  const amounts = { wall: '0', gable: '0', opening: '0', pillar: '0' };
+  const valid: Record<RowKind, Decimal[]> = { wall: [], gable: [], opening: [], pillar: [] };
   let hasInvalidRow = false;
   for (const row of rows) {
     const worked = work(row, product, wholeCourses);
-    if (worked.status === 'valid') amounts[row.kind] = sum([amounts[row.kind], worked.amount]);
+    if (worked.status === 'valid') valid[row.kind].push(worked.amount);
     hasInvalidRow ||= worked.status === 'invalid';
   }
 
+  const amounts = mapValues(valid, sum);
   const forPillars = product.kind === 'pillar';
   const net = forPillars
     ? Big(amounts.pillar)
