@@ -1,6 +1,7 @@
 import { packOrder } from '../src/db/storage/orderRow';
 import { selectBill, selectTotals } from '../src/store/draft/selectors';
-import { selectHasUnsavedWork, selectOrders, summaryOf } from '../src/store/orders/selectors';
+import { selectHasUnsavedWork, selectOrders } from '../src/store/orders/selectors';
+import { summarise } from '../src/utils/orders/listing';
 import { rolePicked } from '../src/store/settings/slice';
 import { selectEstimate } from '../src/store/shipping/selectors';
 import version1 from './fixtures/stored-v1.json';
@@ -20,7 +21,7 @@ test('what version 1 stored opens with the figures it had', async () => {
   expect(
     app
       .select(selectOrders)
-      .map((order) => [order.clientLabel, order.status, summaryOf(order).bill?.total]),
+      .map((order) => [order.clientLabel, order.status, summarise(order).bill?.total]),
   ).toEqual([
     ['Șantier Giroc & Bl. 4/A', 'quoted', '2580.81'],
     ['Fără prețuri', 'draft', undefined],

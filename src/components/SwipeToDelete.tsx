@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
@@ -19,14 +19,11 @@ interface Props {
   children: ReactNode;
 }
 
-// The content goes round the slider, which would otherwise set its gesture up again on each change.
-const Content = createContext<ReactNode>(null);
-
-function ContentSlot(): ReactNode {
-  return useContext(Content);
-}
-
-const Slider = memo(function Slider({ swiping, onPhase }: Omit<Props, 'children'>): ReactElement {
+/**
+ * Content that follows a finger to the left and slides back, over a bin that fills its parent.
+ * ReanimatedSwipeable does more than this needs, and is slow to mount.
+ */
+export function SwipeToDelete({ swiping, onPhase, children }: Props): ReactElement {
   const offset = useSharedValue(0);
   const slide = useMemo(() => ({ transform: [{ translateX: offset }] }), [offset]);
   const pan = useMemo(
@@ -46,35 +43,20 @@ const Slider = memo(function Slider({ swiping, onPhase }: Omit<Props, 'children'
   );
 
   return (
-    <View style={styles.row}>
+    <>
       {swiping && (
         <View style={[StyleSheet.absoluteFill, styles.bin]}>
           <Icon name="trash-can-outline" color="onDark" />
         </View>
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={slide}>
-          <ContentSlot />
-        </Animated.View>
+        <Animated.View style={slide}>{children}</Animated.View>
       </GestureDetector>
-    </View>
-  );
-});
-
-/**
- * A row that follows a finger to the left and slides back. ReanimatedSwipeable does more than
- * this needs, and is too slow to mount for a list that changes as the user types.
- */
-export function SwipeToDelete({ children, ...props }: Props): ReactElement {
-  return (
-    <Content value={children}>
-      <Slider {...props} />
-    </Content>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginBottom: space.md },
   bin: {
     alignItems: 'flex-end',
     justifyContent: 'center',

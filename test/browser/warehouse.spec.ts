@@ -91,6 +91,32 @@ test('orders are searched, filtered, moved through their statuses, renamed and d
   await expect(app.id('order')).toHaveCount(2);
 });
 
+test('a row that a search empties keeps nothing, and refilled acts on its new order', async ({
+  app,
+  page,
+}) => {
+  await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 12 }));
+  await app.id('order-search').fill('no such client');
+  await expect(app.text('No order matches')).toBeInViewport();
+  await expect(page.getByTestId('order')).toHaveCount(0);
+  await expect(page.getByText(/Reșița/)).toHaveCount(0);
+  await expect(app.id(/^(open|order-status|order-menu)$/)).toHaveCount(0);
+
+  await app.id('order-search').fill('resita');
+  await expect(app.id('order-menu')).toHaveAccessibleName('More for Garaj Reșița 4');
+  await app.choose(app.id('order-status'), 'quoted');
+  await app.id('order-search').fill('deva');
+  await expect(app.id('order')).toContainText(/Gard Deva 5.*Draft/);
+  await app.swipeLeft(app.id('order'), 150);
+  await expect(app.text('“Gard Deva 5”')).toBeVisible();
+  await app.tap('confirm');
+  await app.text('Show all').click();
+  await expect(app.id('order-count')).toHaveText('11 orders');
+  await app.choose(app.id('status-filter'), 'quoted');
+  await app.tap('order');
+  await expect(app.id('open-order')).toContainText('Garaj Reșița 4');
+});
+
 test('a search typed right after launch finds the oldest orders', async ({ app }) => {
   await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 500 }));
   await app.id('order-search').fill('santier timisoara 1');

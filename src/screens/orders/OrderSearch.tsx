@@ -5,8 +5,8 @@ import { layout } from '../../components/layout';
 import { useLocale } from '../../components/LocaleContext';
 import { space } from '../../components/theme';
 import type { StatusFilter } from '../../utils/orders/listing';
-import { OrderList } from './OrderList';
-import type { OrderActions } from './OrderRow';
+import { OrderList } from './list/OrderList';
+import type { OrderActions } from './list/OrderRow';
 import { StatusFilterSelect } from './StatusSelects';
 
 export const OrderSearch = memo(function OrderSearch(actions: OrderActions): ReactElement {

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { filesWith, openApp, openWarehouse } from '../../../test/support/app';
 import { failing } from '../../../test/support/memoryStorage';
+import { summarise } from '../../utils/orders/listing';
 import { selectBill, selectTotals } from '../draft/selectors';
 import { rolePicked, vatRatePicked } from '../settings/slice';
 import { saveOpenOrder, saveOrder } from './saveOrder';
@@ -9,7 +10,6 @@ import {
   selectHasUnsavedWork,
   selectOpenOrder,
   selectOrders,
-  summaryOf,
 } from './selectors';
 import { deleteOrder, openOrder, setStatus, updateToTodaysPrices } from './thunks';
 
@@ -24,7 +24,7 @@ async function withSavedOrder() {
 const listed = (app) =>
   app
     .select(selectOrders)
-    .map((order) => [order.clientLabel, order.status, summaryOf(order).totals.pieces]);
+    .map((order) => [order.clientLabel, order.status, summarise(order).totals.pieces]);
 
 test('an order outlives changes to the price, the VAT rate and the product, and its removal', async () => {
   const saved = await withSavedOrder();
@@ -50,7 +50,7 @@ test("a line added to an order takes today's price, and the rest only on request
   app.add('wall-20', '10');
   await app.dispatch(saveOpenOrder());
   const [stored] = (await app.restart()).select(selectOrders);
-  expect(summaryOf(stored).bill).toMatchObject({ net: '560.00', vatRate: '0.19' });
+  expect(summarise(stored).bill).toMatchObject({ net: '560.00', vatRate: '0.19' });
 
   expect(app.select(selectHasOlderPrices)).toBe(true);
   app.dispatch(updateToTodaysPrices());

@@ -1,7 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { termsFor } from '../../utils/calculation/workedLine';
 import { hasOlderPrices, isSameLine } from '../../utils/orders/content';
-import { summarise } from '../../utils/orders/listing';
 import type { Order } from '../../utils/orders/order';
 import { selectDraft } from '../draft/selectors';
 import { selectToday } from '../prices/selectors';
@@ -37,6 +36,3 @@ export const selectHasUnsavedWork = createSelector(
 );
 
 export const selectHasOlderPrices = createSelector([selectDraft, selectToday], hasOlderPrices);
-
-/** Worked out when an order's row first comes into view, not for all 500 at launch. */
-export const summaryOf = weakMapMemoize(summarise);

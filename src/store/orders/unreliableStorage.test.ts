@@ -2,9 +2,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { openApp, openWarehouse } from '../../../test/support/app';
 import { dice } from '../../../test/support/dice';
 import { memoryStorage } from '../../../test/support/memoryStorage';
+import { summarise } from '../../utils/orders/listing';
 import { selectDraft } from '../draft/selectors';
 import { saveOrder } from './saveOrder';
-import { selectOrders, summaryOf } from './selectors';
+import { selectOrders } from './selectors';
 import { amendOrder, deleteOrder, openOrder } from './thunks';
 
 const STEPS = 4000;
@@ -15,7 +16,7 @@ const snapshot = (app) =>
   new Map(
     app
       .select(selectOrders)
-      .map((order) => [order.id, `${order.clientLabel}: ${summaryOf(order).totals.pieces}`]),
+      .map((order) => [order.id, `${order.clientLabel}: ${summarise(order).totals.pieces}`]),
   );
 
 /** One run of the app, on a storage that is slow, fails, and may lose power before or after any write. */
