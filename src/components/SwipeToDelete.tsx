@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -16,6 +16,7 @@ interface Props {
   /** True from the phase "started" until "returned". */
   swiping: boolean;
   onPhase(phase: SwipePhase): void;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -23,7 +24,7 @@ interface Props {
  * Content that follows a finger to the left and slides back, over a bin that fills its parent.
  * ReanimatedSwipeable does more than this needs, and is slow to mount.
  */
-export function SwipeToDelete({ swiping, onPhase, children }: Props): ReactElement {
+export function SwipeToDelete({ swiping, onPhase, style, children }: Props): ReactElement {
   const offset = useSharedValue(0);
   const slide = useMemo(() => ({ transform: [{ translateX: offset }] }), [offset]);
   const pan = useMemo(
@@ -50,7 +51,7 @@ export function SwipeToDelete({ swiping, onPhase, children }: Props): ReactEleme
         </View>
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={slide}>{children}</Animated.View>
+        <Animated.View style={[style, slide]}>{children}</Animated.View>
       </GestureDetector>
     </>
   );

@@ -8,7 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/Card';
+import { cardStyles } from '../../../components/Card';
 import { layout } from '../../../components/layout';
 import { useLocale } from '../../../components/LocaleContext';
 import { SwipeToDelete, type SwipePhase } from '../../../components/SwipeToDelete';
@@ -51,23 +51,21 @@ const Frame = memo(function Frame({ shown, onOpen, show }: FrameProps): ReactEle
   );
 
   return (
-    <SwipeToDelete swiping={swiping} onPhase={onPhase}>
-      <Card style={styles.card}>
-        <Touchable
-          label={null}
-          onPress={() => !swiping && shown.current && onOpen(shown.current.id)}
-          style={styles.main}
-          testID="open"
-        >
-          <View style={layout.spread}>
-            <LabelAndTotal />
-          </View>
-          <Details />
-        </Touchable>
-        <View style={styles.controls}>
-          <Controls onStatus={changeStatus} onMenu={() => ask('menu')} />
+    <SwipeToDelete swiping={swiping} onPhase={onPhase} style={[cardStyles.card, styles.card]}>
+      <Touchable
+        label={null}
+        onPress={() => !swiping && shown.current && onOpen(shown.current.id)}
+        style={styles.main}
+        testID="open"
+      >
+        <View style={layout.spread}>
+          <LabelAndTotal />
         </View>
-      </Card>
+        <Details />
+      </Touchable>
+      <View style={styles.controls}>
+        <Controls onStatus={changeStatus} onMenu={() => ask('menu')} />
+      </View>
     </SwipeToDelete>
   );
 });
