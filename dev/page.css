@@ -35,15 +35,24 @@ body {
 
 /*
  * react-native-web positions every view, which gives each a layer, and Chromium hit-tests every
- * layer on each input, on screen or not. Inside a line, only the image and an open dropdown need
- * one. The line keeps its own, clipped, so that its painting is reused or skipped as a whole.
+ * layer on each input, on screen or not. Inside a list's item, only an image and an open dropdown
+ * need one. The item keeps its own, clipped, so that its painting is reused or skipped as a whole.
  */
-[data-testid='line']:not(:has([aria-expanded='true'])) :is(div, button):not([data-expoimage]) {
+:is([data-testid='line'], [data-testid='order'] > *, [data-testid$='-row']):not(
+    :has([aria-expanded='true'])
+  )
+  :is(div, button):not([data-expoimage]) {
   position: static;
   z-index: auto;
 }
 [data-testid='line'] {
   overflow: clip;
+}
+/* A measured row. Not for lines: off screen, their figures would be missing from `innerText`. */
+div[data-testid$='-row'] {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 70px;
+  overflow-clip-margin: 14px;
 }
 
 /* In a browser the other tabs stay behind the open one, where the Tab key would reach them. */
