@@ -35,15 +35,16 @@ body {
 
 /*
  * react-native-web positions every view, which gives each a layer, and Chromium hit-tests every
- * layer on each input, on screen or not. Inside a list's item, only an image and an open dropdown
- * need one. The item keeps its own, clipped, so that its painting is reused or skipped as a whole.
+ * layer on each input, on screen or not. Inside a list's item, only an image, a pressed button and
+ * an open dropdown need one. The item keeps its own, so that its painting is reused as a whole.
  */
-:is([data-testid='line'], [data-testid='order'] > *, [data-testid$='-row']):not(
-    :has([aria-expanded='true'])
-  )
-  :is(div, button):not([data-expoimage]) {
-  position: static;
-  z-index: auto;
+[data-testid='line'],
+[data-testid='order'] > *,
+div[data-testid$='-row'] {
+  &:not(:has([aria-expanded='true'])) :is(div, button):not([data-expoimage], :focus) {
+    position: static;
+    z-index: auto;
+  }
 }
 [data-testid='line'] {
   overflow: clip;
@@ -57,5 +58,5 @@ div[data-testid$='-row'] {
 
 /* In a browser the other tabs stay behind the open one, where the Tab key would reach them. */
 [aria-hidden='true']:has(h1) {
-  visibility: hidden;
+  content-visibility: hidden;
 }

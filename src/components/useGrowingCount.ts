@@ -8,9 +8,12 @@ import { afterPaint } from './useAfterPaint';
  */
 export function useGrowingCount(total: number, first: number, step = 1): number {
   const [added, setAdded] = useState(0);
+  if (added > total) setAdded(total);
   useEffect(
     () =>
-      added < total ? afterPaint(() => startTransition(() => setAdded(added + step))) : undefined,
+      added < total
+        ? afterPaint(() => startTransition(() => setAdded(Math.min(added + step, total))))
+        : undefined,
     [added, step, total],
   );
   return Math.min(total, first + added);

@@ -143,6 +143,33 @@ test('the list scrolls to the oldest order, keeps its place, and a search return
   await expect(app.id('order').first()).toBeInViewport();
 });
 
+test('a long order is whole and in its place after a look at Orders, and the next opens at its top', async ({
+  app,
+}) => {
+  await app.startWith(await storedRows({ role: 'warehouse', lines: 12, orders: 2 }));
+  await app.tap('tab-calculator');
+  await expect(app.id('line')).toHaveCount(12);
+  const pieces = await app.id('pieces').allTextContents();
+  const lookAtOrders = async () => {
+    await app.tap('tab-orders');
+    await app.choose(app.id('status-filter'), 'draft');
+  };
+  await lookAtOrders();
+  await app.tap('tab-calculator');
+  await expect(app.id('pieces')).toHaveText(pieces);
+
+  await app.line(8).scrollIntoViewIfNeeded();
+  await lookAtOrders();
+  await app.tap('tab-calculator');
+  await expect(app.line(8)).toBeInViewport({ ratio: 1 });
+
+  await lookAtOrders();
+  await app.text('Șantier Timișoara 1').click();
+  await expect(app.id('line')).toHaveCount(12);
+  await expect(app.line(0)).toBeInViewport({ ratio: 1 });
+  await expect(app.id('quantity').first()).toHaveValue('11');
+});
+
 test('the 501st order is refused with the reason', async ({ app }) => {
   await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 500 }));
   await app.tap('tab-calculator', 'calculator-menu', 'save-copy', 'confirm');

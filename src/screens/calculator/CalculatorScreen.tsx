@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useLocale } from '../../components/LocaleContext';
 import { ReadingPage } from '../../components/ReadingPage';
-import { selectDraft, selectLines } from '../../store/draft/selectors';
+import { selectLines } from '../../store/draft/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectOpenOrder } from '../../store/orders/selectors';
 import { selectIsWarehouse } from '../../store/settings/selectors';
@@ -21,7 +21,6 @@ export function CalculatorScreen(): ReactElement {
   const { t } = useLocale();
   const navigation = useAppNavigation();
   const [dialog, show] = useState<Dialog | null>(null);
-  const draftId = useAppSelector((state) => selectDraft(state).id);
   const hasLines = useAppSelector((state) => selectLines(state).length > 0);
   const hasOrder = useAppSelector((state) => selectOpenOrder(state) !== undefined);
   const isWarehouse = useAppSelector(selectIsWarehouse);
@@ -58,7 +57,7 @@ export function CalculatorScreen(): ReactElement {
     >
       {isWarehouse && (hasLines || hasOrder) && <OpenOrderStrip />}
       {hasLines ? (
-        <LineList key={draftId} show={show} />
+        <LineList show={show} />
       ) : (
         <ReadingPage>
           <EmptyState icon="wall" title={t('calculator.empty')} message={t('calculator.emptyHint')}>

@@ -1,34 +1,41 @@
-import { useNavigationState } from '@react-navigation/native';
-import { memo, useCallback, useRef, type ReactElement, type RefObject } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { layout } from '../../components/layout';
 import { FormPage } from '../../components/FormPage';
 import { space } from '../../components/theme';
-import { useGrowingCount } from '../../components/useGrowingCount';
-import { selectWorkedLines } from '../../store/draft/selectors';
+import { selectDraft, selectWorkedLines } from '../../store/draft/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsWarehouse } from '../../store/settings/selectors';
 import { BelowLines } from './BelowLines';
 import type { ShowDialog } from './dialogs';
 import { LineCard } from './line/LineCard';
 import { OlderPricesBanner } from './OlderPricesBanner';
+import { useMountedCount } from './useMountedCount';
 
 /** From the bottom of a quantity field to the bottom of its piece count. */
 const FIELD_TO_RESULT = 150;
 
 interface CardsProps {
   page: RefObject<KeyboardAwareScrollViewRef | null>;
+  scrolled: boolean;
   show: ShowDialog;
 }
 
-function Cards({ page, show }: CardsProps): ReactElement {
+function Cards({ page, scrolled, show }: CardsProps): ReactElement {
   const lines = useAppSelector(selectWorkedLines);
   const priced = useAppSelector(selectIsWarehouse);
   const newLineId = useAppSelector((state) => state.newLineId);
-  const onItsTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Calculator');
   const count = Math.max(
-    useGrowingCount(lines.length, 1, onItsTab ? 1 : 0),
+    useMountedCount(lines.length, scrolled),
     lines.findIndex(({ line }) => line.id === newLineId) + 1,
   );
 
@@ -63,10 +70,18 @@ function Cards({ page, show }: CardsProps): ReactElement {
 
 export const LineList = memo(function LineList({ show }: { show: ShowDialog }): ReactElement {
   const page = useRef<KeyboardAwareScrollViewRef>(null);
+  const [scrolled, setScrolled] = useState(false);
+  const draftId = useAppSelector((state) => selectDraft(state).id);
+  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [draftId]);
   return (
-    <FormPage ref={page} roomBelowField={FIELD_TO_RESULT} contentContainerStyle={layout.longList}>
+    <FormPage
+      ref={page}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+      roomBelowField={FIELD_TO_RESULT}
+      contentContainerStyle={layout.longList}
+    >
       <OlderPricesBanner />
-      <Cards page={page} show={show} />
+      <Cards key={draftId} page={page} scrolled={scrolled} show={show} />
     </FormPage>
   );
 });
