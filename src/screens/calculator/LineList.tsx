@@ -72,7 +72,9 @@ export const LineList = memo(function LineList({ show }: { show: ShowDialog }): 
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   const [scrolled, setScrolled] = useState(false);
   const draftId = useAppSelector((state) => selectDraft(state).id);
-  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [draftId]);
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0, animated: false });
+  }, [draftId]);
   return (
     <FormPage
       ref={page}

@@ -6,7 +6,7 @@ const SCREENFUL = 3;
 
 /**
  * How many lines to mount. They are added only while the Calculator is on show. Behind the Orders
- * tab, an unscrolled list lets go of those out of sight, so that the next order need not wait for it.
+ * tab, an unscrolled list lets go of those out of sight, so that the next order opens sooner.
  */
 export function useMountedCount(total: number, scrolled: boolean): number {
   const tab = useNavigationState(({ routes, index }) => routes[index]?.name);
