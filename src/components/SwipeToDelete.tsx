@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Icon } from './Icon';
 import { colors, radius, space } from './theme';
@@ -13,6 +13,8 @@ const RETURN_MS = 180;
 export type SwipePhase = 'started' | 'swipedAway' | 'returned';
 
 interface Props {
+  /** False while hidden. iOS drops a hidden view, and binds the gesture again only on a change. */
+  enabled: boolean;
   /** True from the phase "started" until "returned". */
   swiping: boolean;
   onPhase(phase: SwipePhase): void;
@@ -24,23 +26,27 @@ interface Props {
  * Content that follows a finger to the left and slides back, over a bin that fills its parent.
  * ReanimatedSwipeable does more than this needs, and is slow to mount.
  */
-export function SwipeToDelete({ swiping, onPhase, style, children }: Props): ReactElement {
+export function SwipeToDelete(props: Props): ReactElement {
+  const { enabled, swiping, onPhase, style, children } = props;
   const offset = useSharedValue(0);
   const slide = useMemo(() => ({ transform: [{ translateX: offset }] }), [offset]);
   const pan = useMemo(
     () =>
       Gesture.Pan()
+        .enabled(enabled)
         .activeOffsetX(-START_DP)
         .failOffsetY([-START_DP, START_DP])
         .onStart(() => scheduleOnRN(onPhase, 'started'))
         .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
         .onEnd(({ translationX }, completed) => {
           if (completed && translationX < -DELETE_DP) scheduleOnRN(onPhase, 'swipedAway');
-          offset.set(
-            withTiming(0, { duration: RETURN_MS }, () => scheduleOnRN(onPhase, 'returned')),
+          const back = withTiming(0, { duration: RETURN_MS }, () =>
+            scheduleOnRN(onPhase, 'returned'),
           );
+          // On its own, it would end at once for a row that was dragged all the way back.
+          offset.set(withDelay(0, back));
         }),
-    [offset, onPhase],
+    [enabled, offset, onPhase],
   );
 
   return (

@@ -38,11 +38,14 @@ export function drive(page) {
       await select.click();
       await app.tap(`option-${value}`);
     },
-    async swipeLeft(row, distance) {
+    /** Drags to each distance in turn, and lets go. */
+    async swipeLeft(row, ...distances) {
       const { x, y, width } = await row.boundingBox();
       await page.mouse.move(x + width - 30, y + 30);
       await page.mouse.down();
-      await page.mouse.move(x + width - 30 - distance, y + 30, { steps: 12 });
+      for (const distance of distances) {
+        await page.mouse.move(x + width - 30 - distance, y + 30, { steps: 12 });
+      }
       await page.mouse.up();
     },
     async setPrices(prices) {

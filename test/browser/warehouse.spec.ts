@@ -218,14 +218,16 @@ test("a line saved without a price takes today's on request, and the others keep
   await expect(app.id('line-value')).toHaveText(['50.00 RON', '40.00 RON']);
 });
 
-test('a short swipe neither deletes nor opens an order, and a tap then opens it', async ({
+test('a short or withdrawn swipe neither deletes nor opens an order, and a tap then opens it', async ({
   app,
   page,
 }) => {
   await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 1 }));
-  await app.swipeLeft(app.id('order'), 50);
-  await page.waitForTimeout(1000);
-  await expect(app.id(/^(confirm|line)$/)).toHaveCount(0);
+  for (const distances of [[50], [150, 0]]) {
+    await app.swipeLeft(app.id('order'), ...distances);
+    await page.waitForTimeout(1000);
+    await expect(app.id(/^(confirm|line)$/)).toHaveCount(0);
+  }
   await app.tap('order');
   await expect(app.id('line')).toHaveCount(1);
 });

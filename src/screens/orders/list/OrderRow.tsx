@@ -14,6 +14,7 @@ import { useLocale } from '../../../components/LocaleContext';
 import { SwipeToDelete, type SwipePhase } from '../../../components/SwipeToDelete';
 import { space } from '../../../components/theme';
 import { Touchable } from '../../../components/Touchable';
+import { useAfterPaint } from '../../../components/useAfterPaint';
 import { useAppDispatch } from '../../../store/hooks';
 import { setStatus } from '../../../store/orders/thunks';
 import type { Order, Status } from '../../../utils/orders/order';
@@ -28,10 +29,11 @@ export interface OrderActions {
 
 interface FrameProps extends OrderActions {
   shown: RefObject<Order | undefined>;
+  painted: boolean;
 }
 
 /** What is the same for every order. It does not render again when a search refills the row. */
-const Frame = memo(function Frame({ shown, onOpen, show }: FrameProps): ReactElement {
+const Frame = memo(function Frame({ shown, painted, onOpen, show }: FrameProps): ReactElement {
   const dispatch = useAppDispatch();
   // Letting go of a swipe also counts as a press, which must not open the order.
   const [swiping, setSwiping] = useState(false);
@@ -51,7 +53,12 @@ const Frame = memo(function Frame({ shown, onOpen, show }: FrameProps): ReactEle
   );
 
   return (
-    <SwipeToDelete swiping={swiping} onPhase={onPhase} style={[cardStyles.card, styles.card]}>
+    <SwipeToDelete
+      enabled={painted}
+      swiping={swiping}
+      onPhase={onPhase}
+      style={[cardStyles.card, styles.card]}
+    >
       <Touchable
         label={null}
         onPress={() => !swiping && shown.current && onOpen(shown.current.id)}
@@ -76,6 +83,7 @@ export const OrderRow = memo(function OrderRow({
   ...actions
 }: OrderActions & { order: Order | undefined }): ReactElement {
   const locale = useLocale();
+  const painted = useAfterPaint(order !== undefined);
   const shown = useRef(order);
   useLayoutEffect(() => {
     shown.current = order;
@@ -83,7 +91,7 @@ export const OrderRow = memo(function OrderRow({
   return (
     <RowWording value={order ? wordingOf(order, locale) : BLANK}>
       <View style={order ? styles.row : styles.vacant} testID={order && 'order'}>
-        <Frame shown={shown} {...actions} />
+        <Frame shown={shown} painted={painted} {...actions} />
       </View>
     </RowWording>
   );

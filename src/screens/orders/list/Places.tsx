@@ -19,8 +19,12 @@ interface Props extends ListActions {
 const WINDOW_FOR_TYPING = { windowSize: 2, maxToRenderPerBatch: 2 };
 const WINDOW_FOR_SCROLLING = { windowSize: 7, maxToRenderPerBatch: 8 };
 
-function Place({ index, ...actions }: OrderActions & { index: number }): ReactElement {
-  return <OrderRow order={useContext(MatchesContext).rows[index]} {...actions} />;
+function Place({ index, ...actions }: OrderActions & { index: number }): ReactElement | null {
+  const order = useContext(MatchesContext).rows[index];
+  // On iOS, a row that began hidden would never get its swipe.
+  const [wasFilled, setWasFilled] = useState(order !== undefined);
+  if (order && !wasFilled) setWasFilled(true);
+  return wasFilled ? <OrderRow order={order} {...actions} /> : null;
 }
 
 /** A list of places, each of which finds its own order, so that a keystroke does not render it. */
