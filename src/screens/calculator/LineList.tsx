@@ -1,17 +1,10 @@
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type RefObject,
-} from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { layout } from '../../components/layout';
 import { FormPage } from '../../components/FormPage';
 import { space } from '../../components/theme';
+import { useIsScrolled } from '../../components/useIsScrolled';
 import { selectDraft, selectWorkedLines } from '../../store/draft/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsWarehouse } from '../../store/settings/selectors';
@@ -70,7 +63,7 @@ function Cards({ page, scrolled, show }: CardsProps): ReactElement {
 
 export const LineList = memo(function LineList({ show }: { show: ShowDialog }): ReactElement {
   const page = useRef<KeyboardAwareScrollViewRef>(null);
-  const [scrolled, setScrolled] = useState(false);
+  const [scrolled, onScroll] = useIsScrolled();
   const draftId = useAppSelector((state) => selectDraft(state).id);
   useEffect(() => {
     page.current?.scrollTo({ y: 0, animated: false });
@@ -78,7 +71,7 @@ export const LineList = memo(function LineList({ show }: { show: ShowDialog }): 
   return (
     <FormPage
       ref={page}
-      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+      onScroll={onScroll}
       roomBelowField={FIELD_TO_RESULT}
       contentContainerStyle={layout.longList}
     >
