@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import omit from 'lodash/omit';
 import { editLine, type LineEdit } from '../../utils/calculation/editLine';
 import type { Line } from '../../utils/calculation/line';
@@ -24,6 +25,9 @@ function reportOf(
   return lostRows ? { message: 'line.rowsDropped' } : null;
 }
 
+/** Puts back how the line was counted and priced. A note written since then stays. */
+const restore = (line: Line): UnknownAction => lineEdited(omit(line, 'note', 'savedTerms'));
+
 /** Returns whether the edit could be made. */
 export const changeLine =
   (id: string, edit: LineEdit): AppThunk<boolean> =>
@@ -34,8 +38,6 @@ export const changeLine =
     if (after === before.line) return false;
 
     const report = reportOf(before, after, edit);
-    // Undo puts back how the line was counted and priced. A note written since then stays.
-    const counting = omit(before.line, 'note', 'savedTerms');
-    dispatch(changeDraft(lineEdited(after), report && { ...report, undo: [lineEdited(counting)] }));
+    dispatch(changeDraft(lineEdited(after), report && { ...report, undo: [restore(before.line)] }));
     return true;
   };
