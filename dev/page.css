@@ -56,7 +56,11 @@ div[data-testid$='-row'] {
   overflow-clip-margin: 14px;
 }
 
-/* In a browser the other tabs stay behind the open one, where the Tab key would reach them. */
+/*
+ * Screens behind the open one. Left alone, the Tab key would reach a tab there, and a covered
+ * screen would lose its layout, which going back has to redo.
+ */
 [aria-hidden='true']:has(h1) {
+  display: flex !important;
   content-visibility: hidden;
 }
