@@ -64,3 +64,8 @@ div[data-testid$='-row'] {
   display: flex !important;
   content-visibility: hidden;
 }
+/* When a new field takes the focus, Chromium is slow to pass over the fields in skipped content. */
+[aria-hidden='true'][style*='display: none']:has(~ * input) {
+  content-visibility: visible;
+  visibility: hidden;
+}
