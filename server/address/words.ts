@@ -8,9 +8,10 @@ export interface Word {
   afterHyphen: boolean;
 }
 
-const PART_BREAK = /[,;|/()\n]/;
-// Digits keep the letters after them ("12A") but not those before ("nr12", "sector3").
-const WORD_OR_HYPHEN = /\d\w*|[a-z_]+|-/g;
+// A word, a hyphen or a break between parts. Digits keep the letters after them ("12A") but not
+// those before ("nr12", "sector3").
+const TOKEN = /\d\w*|[a-z_]+|[-,;|/()\n]/g;
+const WORD_CHARACTER = /\w/;
 
 /** A character in plain ASCII. Letters that have no such form become "_", and marks nothing. */
 function plainCharacter(character: string): string {
@@ -42,23 +43,23 @@ function plainText(text: string): string {
   return String.fromCharCode(...codes);
 }
 
-function wordsIn(part: string): Word[] {
-  const words: Word[] = [];
-  let afterHyphen = false;
-  for (const plain of part.match(WORD_OR_HYPHEN) ?? []) {
-    if (plain !== '-') {
-      const hasArticle = plain.length > 3 && (plain.endsWith('ul') || plain.endsWith('ii'));
-      const key = hasArticle ? plain.slice(0, -1) : plain;
-      words.push({ plain, key, isNumber: plain.charAt(0) <= '9', afterHyphen });
-    }
-    afterHyphen = plain === '-';
-  }
-  return words;
+function wordOf(plain: string, afterHyphen: boolean): Word {
+  const hasArticle = plain.length > 3 && (plain.endsWith('ul') || plain.endsWith('ii'));
+  const key = hasArticle ? plain.slice(0, -1) : plain;
+  return { plain, key, isNumber: plain.charAt(0) <= '9', afterHyphen };
 }
 
 /** The words of each part of an address, between its commas. */
 export function partsOf(address: string): Word[][] {
-  return plainText(address).split(PART_BREAK).map(wordsIn);
+  let words: Word[] = [];
+  const parts = [words];
+  let afterHyphen = false;
+  for (const token of plainText(address).match(TOKEN) ?? []) {
+    if (token.length > 1 || WORD_CHARACTER.test(token)) words.push(wordOf(token, afterHyphen));
+    else if (token !== '-') parts.push((words = []));
+    afterHyphen = token === '-';
+  }
+  return parts;
 }
 
 export function joinKeys(words: Word[]): string {
@@ -67,5 +68,5 @@ export function joinKeys(words: Word[]): string {
 
 /** The form in which names are compared: "Târgu-Mureş" is "targu mures". */
 export function keyOf(name: string): string {
-  return joinKeys(wordsIn(plainText(name)));
+  return joinKeys(partsOf(name).flat());
 }
