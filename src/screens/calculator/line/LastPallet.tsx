@@ -22,10 +22,15 @@ interface Props {
 
 const Thumbnail = memo(function Thumbnail({ product, size, pieces }: Props): ReactElement {
   const locale = useLocale();
-  const load = stackPallet(product, size, useAppSelector(selectPalletSpecs)[size], pieces);
+  const spec = useAppSelector(selectPalletSpecs)[size];
+  const load = useMemo(
+    () => stackPallet(product, size, spec, pieces),
+    [product, size, spec, pieces],
+  );
+  const drawing = useMemo(() => drawPallet(load), [load]);
   return (
     <DrawingView
-      drawing={drawPallet(load)}
+      drawing={drawing}
       width={WIDTH}
       height={LAST_PALLET_HEIGHT}
       label={loadAlternative(locale, load)}
