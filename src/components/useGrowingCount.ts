@@ -8,8 +8,6 @@ import { afterPaint } from './useAfterPaint';
  */
 export function useGrowingCount(total: number, first: number, step = 1): number {
   const [added, setAdded] = useState(0);
-  // A list that was cut short grows back by steps too.
-  if (added > total) setAdded(total);
   useEffect(
     () =>
       added < total ? afterPaint(() => startTransition(() => setAdded(added + step))) : undefined,

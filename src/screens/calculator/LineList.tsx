@@ -1,10 +1,10 @@
+import { useNavigationState } from '@react-navigation/native';
 import { memo, useCallback, useEffect, useRef, type ReactElement, type RefObject } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { layout } from '../../components/layout';
 import { FormPage } from '../../components/FormPage';
 import { space } from '../../components/theme';
-import { useIsScrolled } from '../../components/useIsScrolled';
+import { useGrowingCount } from '../../components/useGrowingCount';
 import { selectDraft, selectWorkedLines } from '../../store/draft/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsWarehouse } from '../../store/settings/selectors';
@@ -12,32 +12,34 @@ import { BelowLines } from './BelowLines';
 import type { ShowDialog } from './dialogs';
 import { LineCard } from './line/LineCard';
 import { OlderPricesBanner } from './OlderPricesBanner';
-import { useMountedCount } from './useMountedCount';
+import { useEmptiedLines } from './useEmptiedLines';
 
 /** From the bottom of a quantity field to the bottom of its piece count. */
 const FIELD_TO_RESULT = 150;
 
 interface CardsProps {
   page: RefObject<KeyboardAwareScrollViewRef | null>;
-  scrolled: boolean;
+  scrollY: RefObject<number>;
   show: ShowDialog;
 }
 
-function Cards({ page, scrolled, show }: CardsProps): ReactElement {
+function Cards({ page, scrollY, show }: CardsProps): ReactElement {
   const lines = useAppSelector(selectWorkedLines);
   const priced = useAppSelector(selectIsWarehouse);
   const newLineId = useAppSelector((state) => state.newLineId);
+  const tab = useNavigationState(({ routes, index }) => routes[index]?.name);
+  const [emptied, onHeight] = useEmptiedLines(lines, tab, scrollY);
   const count = Math.max(
-    useMountedCount(lines.length, scrolled),
+    useGrowingCount(lines.length, 1, tab === 'Calculator' ? 1 : 0),
     lines.findIndex(({ line }) => line.id === newLineId) + 1,
   );
 
   const revealed = useRef<string | null>(null);
   const reveal = useCallback(
-    ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-      if (revealed.current === newLineId || layout.height === 0) return;
+    (y: number) => {
+      if (revealed.current === newLineId) return;
       revealed.current = newLineId;
-      page.current?.scrollTo({ y: layout.y - space.xs, animated: false });
+      page.current?.scrollTo({ y: y - space.xs, animated: false });
     },
     [newLineId, page],
   );
@@ -50,6 +52,8 @@ function Cards({ page, scrolled, show }: CardsProps): ReactElement {
         worked={worked}
         priced={priced}
         show={show}
+        emptyHeight={emptied.find(({ id }) => id === worked.line.id)?.height}
+        onHeight={onHeight}
         onReveal={worked.line.id === newLineId ? reveal : undefined}
       />
     ));
@@ -63,7 +67,7 @@ function Cards({ page, scrolled, show }: CardsProps): ReactElement {
 
 export const LineList = memo(function LineList({ show }: { show: ShowDialog }): ReactElement {
   const page = useRef<KeyboardAwareScrollViewRef>(null);
-  const [scrolled, onScroll] = useIsScrolled();
+  const scrollY = useRef(0);
   const draftId = useAppSelector((state) => selectDraft(state).id);
   useEffect(() => {
     page.current?.scrollTo({ y: 0, animated: false });
@@ -71,12 +75,14 @@ export const LineList = memo(function LineList({ show }: { show: ShowDialog }): 
   return (
     <FormPage
       ref={page}
-      onScroll={onScroll}
+      onScroll={({ nativeEvent }) => {
+        scrollY.current = nativeEvent.contentOffset.y;
+      }}
       roomBelowField={FIELD_TO_RESULT}
       contentContainerStyle={layout.longList}
     >
       <OlderPricesBanner />
-      <Cards key={draftId} page={page} scrolled={scrolled} show={show} />
+      <Cards key={draftId} page={page} scrollY={scrollY} show={show} />
     </FormPage>
   );
 });

@@ -16,19 +16,30 @@ interface Props {
   worked: WorkedLine;
   priced: boolean;
   show: ShowDialog;
+  /** Makes it an empty card of this height. */
+  emptyHeight?: number;
+  onHeight(id: string, height: number): void;
   /** Given to the line that was just added. */
-  onReveal?: (event: LayoutChangeEvent) => void;
+  onReveal?: (y: number) => void;
 }
 
 // The parts take plain values where they can, so that a keystroke renders only what it changes.
 export const LineCard = memo(function LineCard(props: Props): ReactElement {
-  const { worked, priced, show, onReveal } = props;
+  const { worked, priced, show, emptyHeight, onHeight, onReveal } = props;
   if (worked.status === 'discontinued') return <DiscontinuedLine line={worked.line} />;
 
   const { line, product } = worked;
   const { id } = line;
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height === 0) return;
+    onHeight(id, layout.height);
+    onReveal?.(layout.y);
+  }
+
+  if (emptyHeight)
+    return <Card onLayout={onLayout} style={{ height: emptyHeight }} testID="line" />;
   return (
-    <Card onLayout={onReveal} testID="line">
+    <Card onLayout={onLayout} testID="line">
       <LineHeader id={id} product={product} note={line.note} show={show} />
       <QuantityRow
         line={line}

@@ -2,7 +2,6 @@ import range from 'lodash/range';
 import { memo, useCallback, useContext, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { layout } from '../../../components/layout';
-import { useIsScrolled } from '../../../components/useIsScrolled';
 import { MatchCount, NoMatch } from './Outcome';
 import { OrderRow, type OrderActions } from './OrderRow';
 import { FIRST_ROWS, MatchesContext } from './useMatches';
@@ -31,7 +30,7 @@ function Place({ index, ...actions }: OrderActions & { index: number }): ReactEl
 /** A list of places, each of which finds its own order, so that a keystroke does not render it. */
 export const Places = memo(function Places(props: Props): ReactElement {
   const { count, ref, onShowAll, onOpen, show } = props;
-  const [scrolled, onScroll] = useIsScrolled();
+  const [scrolled, setScrolled] = useState(false);
   const renderItem = useCallback<ListRenderItem<number>>(
     ({ index }) => <Place index={index} onOpen={onOpen} show={show} />,
     [onOpen, show],
@@ -44,7 +43,7 @@ export const Places = memo(function Places(props: Props): ReactElement {
       renderItem={renderItem}
       initialNumToRender={FIRST_ROWS}
       {...(scrolled ? WINDOW_FOR_SCROLLING : WINDOW_FOR_TYPING)}
-      onScroll={onScroll}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, layout.page, styles.list]}
       ListHeaderComponent={MatchCount}
