@@ -181,6 +181,24 @@ test('a long order is whole and in its place after another tab, and the next ope
   await expect(app.id('quantity').first()).toHaveValue('11');
 });
 
+test('a new line that was left alone does not take the focus again after another tab', async ({
+  app,
+}) => {
+  await app.startWith(await storedRows({ role: 'warehouse', lines: 8, orders: 1 }));
+  await app.tap('tab-calculator');
+  await app.tap('add-product');
+  await app.tap('product-wall-20');
+  await expect(app.id('quantity').last()).toBeFocused();
+  await expect(app.id('pieces').last()).toBeInViewport();
+  await app.line(0).scrollIntoViewIfNeeded();
+  await app.tap('tab-orders');
+  await expect(app.page.getByTestId('pieces')).not.toHaveCount(9);
+  await app.tap('tab-calculator');
+  await expect(app.id('pieces')).toHaveCount(9);
+  await expect(app.id('quantity').last()).not.toBeFocused();
+  await expect(app.line(0)).toBeInViewport();
+});
+
 test('the 501st order is refused with the reason', async ({ app }) => {
   await app.startWith(await storedRows({ role: 'warehouse', lines: 1, orders: 500 }));
   await app.tap('tab-calculator', 'calculator-menu', 'save-copy', 'confirm');

@@ -36,8 +36,10 @@ export const LineCard = memo(function LineCard(props: Props): ReactElement {
     onReveal?.(layout.y);
   }
 
-  if (emptyHeight)
+  // Refilling the new line would focus it again.
+  if (emptyHeight && !onReveal) {
     return <Card onLayout={onLayout} style={{ height: emptyHeight }} testID="line" />;
+  }
   return (
     <Card onLayout={onLayout} testID="line">
       <LineHeader id={id} product={product} note={line.note} show={show} />
