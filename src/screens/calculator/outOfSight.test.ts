@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { outOfSight } from './outOfSight';
 
 const idsOutside = (heights, from, to) =>
@@ -21,4 +22,17 @@ test.each([
 
 test('a slot that was never laid out is left alone', () => {
   expect(idsOutside([90, 90, 0, 90], 0, 50)).toBe('bd');
+});
+
+test('no slot is out of sight while any part of it shows', () => {
+  const heights = fc.array(fc.integer({ min: 1, max: 600 }), { minLength: 6, maxLength: 6 });
+  fc.assert(
+    fc.property(heights, fc.nat(5), fc.nat(), fc.nat(900), (all, index, into, room) => {
+      const top = all.slice(0, index).reduce((sum, height) => sum + height + 10, 0);
+      const y = top + (into % all[index]);
+      expect(idsOutside(all, y, y + room)).not.toContain('abcdef'[index]);
+      expect(idsOutside(all, y - room, y)).not.toContain('abcdef'[index]);
+    }),
+    { seed: 1 },
+  );
 });
